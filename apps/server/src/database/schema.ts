@@ -1,0 +1,39 @@
+import type { CodePurpose } from '@alliance/core/accounts/schemas';
+import type { AllianceProfile, JoinRequest } from '@alliance/core/alliance/tables';
+import type { Member } from '@alliance/core/members/tables';
+import type { RefusalData } from '@alliance/core/records/refusal';
+import type { EncodedChanges } from '@alliance/core/sync/protocol';
+import type { ColumnType, Generated } from 'kysely';
+
+/** A record table as server queries read it. Only `writeChanges` writes such a table. */
+type RecordRow<TRecord> = TRecord & { allianceId: string };
+
+/** The tables that the server queries by name. */
+export interface DatabaseSchema {
+  users: { id: string; email: string; passwordHash: string; createdAt: string };
+  sessions: { tokenHash: string; userId: string; createdAt: string; expiresAt: string };
+  emailCodes: { email: string; purpose: CodePurpose; codeHash: string; attemptCount: number; expiresAt: string };
+  rateLimits: { key: string; points: number; expire: number | null };
+  alliances: { id: string; epoch: Generated<string>; version: Generated<number> };
+  changeLog: {
+    allianceId: string;
+    version: number;
+    changes: ColumnType<EncodedChanges, string, never>;
+    clientId: string | null;
+    sequence: number | null;
+    createdAt: string;
+  };
+  syncClients: {
+    allianceId: string;
+    userId: string;
+    clientId: string;
+    lastSequence: number;
+    lastRefusal: ColumnType<RefusalData | null, string | null, string | null>;
+  };
+
+  accountLinks: RecordRow<{ userId: string; joinRequestId: string | null; memberId: string | null }>;
+  allianceProfiles: RecordRow<AllianceProfile>;
+  inviteCodes: RecordRow<{ code: string }>;
+  joinRequests: RecordRow<JoinRequest>;
+  members: RecordRow<Member>;
+}

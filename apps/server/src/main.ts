@@ -1,0 +1,17 @@
+import { systemClock } from '@alliance/core/time/timestamp';
+import { readConfig } from './config.ts';
+import { createServer } from './createServer.ts';
+import { createSmtpMailer } from './mail/smtpMailer.ts';
+
+const config = readConfig(process.env);
+const { app } = await createServer({
+  databaseUrl: config.DATABASE_URL,
+  trustedProxies: config.TRUSTED_PROXIES,
+  logger: true,
+  services: {
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  },
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+await app.listen({ host: config.HOST, port: config.PORT });

@@ -1,0 +1,20 @@
+import type { Clock } from '@alliance/core/time/timestamp';
+import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
+import type { Database } from './database/database.ts';
+import type { JobQueue } from './jobs/JobQueue.ts';
+import type { Mailer } from './mail/mailer.ts';
+
+/** Everything outside the process, apart from PostgreSQL. Each entry point passes its own implementations. */
+export interface ServerServices {
+  readonly clock: Clock;
+  readonly mailer: Mailer;
+}
+
+/** What routes and jobs work with. */
+export interface ServerContext extends ServerServices {
+  readonly database: Database;
+  readonly pool: pg.Pool;
+  readonly jobs: JobQueue;
+  readonly logger: FastifyBaseLogger;
+}

@@ -1,0 +1,91 @@
+import { BufferedStore } from '@alliance/core/records/BufferedStore';
+import type { CommandContext, WriteContext } from '@alliance/core/records/command';
+import { Refusal } from '@alliance/core/records/refusal';
+import type { AllianceEvent } from '@alliance/core/registry/events';
+import { encodeChanges } from '@alliance/core/sync/protocol';
+import { sql } from 'kysely';
+import { getActor, type Caller } from '../auth/actors.ts';
+import type { Database } from '../database/database.ts';
+import { PostgresRecordSource } from '../database/PostgresRecordSource.ts';
+import { writeChanges } from '../database/writeChanges.ts';
+import type { ServerContext } from '../serverContext.ts';
+import { notifyChange } from './changeChannel.ts';
+
+/**
+ * Serializes the writes of one alliance. Read the actor in a later statement: a query that joins the locked row
+ * returns the rank from before the lock was granted.
+ */
+export async function lockAlliance(transaction: Database, allianceId: string): Promise<void> {
+  await transaction
+    .selectFrom('alliances')
+    .select('id')
+    .where('id', '=', allianceId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new Refusal('notMember'));
+}
+
+/** One version of an alliance. It is the only way in which a record table changes. The alliance must be locked. */
+export class AllianceWrite {
+  readonly context: WriteContext;
+  private readonly server: ServerContext;
+  private readonly transaction: Database;
+  private readonly allianceId: string;
+  private readonly records: BufferedStore;
+  private readonly events: AllianceEvent[] = [];
+
+  constructor(server: ServerContext, transaction: Database, allianceId: string) {
+    this.server = server;
+    this.transaction = transaction;
+    this.allianceId = allianceId;
+    this.records = new BufferedStore(new PostgresRecordSource(transaction, allianceId));
+    this.context = {
+      records: this.records,
+      currentTime: server.clock.getCurrentTime(),
+      emit: (event) => void this.events.push(event),
+    };
+  }
+
+  /** Writes the records, the log entry and the jobs. `origin` identifies the command that caused them. */
+  async save(origin?: { clientId: string; sequence: number }): Promise<void> {
+    const { transaction, allianceId } = this;
+    const changes = this.records.changeSet.listChanges();
+    await this.server.jobs.enqueueEvents(transaction, allianceId, this.events);
+    if (changes.length === 0 && !origin) return;
+
+    await writeChanges(transaction, allianceId, changes);
+    const loggedChanges = encodeChanges(changes.filter((change) => change.table.readers !== 'server'));
+    await sql`
+      with alliance as (update alliances set version = version + 1 where id = ${allianceId} returning id, version)
+      insert into change_log (alliance_id, version, changes, client_id, sequence, created_at)
+      select id, version, ${JSON.stringify(loggedChanges)}, ${origin?.clientId ?? null}, ${origin?.sequence ?? null}, ${this.context.currentTime}
+      from alliance
+      returning ${notifyChange(allianceId)}
+    `.execute(transaction);
+  }
+}
+
+/** Runs `write` in a locked transaction, for a change that no member makes. */
+export function writeAlliance<TResult>(
+  server: ServerContext,
+  allianceId: string,
+  write: (context: WriteContext, transaction: Database) => Promise<TResult>,
+): Promise<TResult> {
+  return server.database.transaction().execute(async (transaction) => {
+    await lockAlliance(transaction, allianceId);
+    const allianceWrite = new AllianceWrite(server, transaction, allianceId);
+    const result = await write(allianceWrite.context, transaction);
+    await allianceWrite.save();
+    return result;
+  });
+}
+
+/** Runs `write` for a route, with the caller's rank as it stands under the lock. */
+export function writeAllianceAsMember<TResult>(
+  server: ServerContext,
+  caller: Caller,
+  write: (context: CommandContext, transaction: Database) => Promise<TResult>,
+): Promise<TResult> {
+  return writeAlliance(server, caller.allianceId, async (context, transaction) =>
+    write({ ...context, actor: await getActor(transaction, caller) }, transaction),
+  );
+}

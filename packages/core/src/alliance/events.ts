@@ -1,0 +1,2 @@
+export type AccountEvent =
+  { type: 'joinRequested'; joinRequestId: string } | { type: 'joinApproved'; memberId: string };

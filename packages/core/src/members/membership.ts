@@ -1,0 +1,79 @@
+import { accountLinks } from '../alliance/tables.ts';
+import type { WriteContext } from '../records/command.ts';
+import type { RecordStore } from '../records/recordStore.ts';
+import { Refusal } from '../records/refusal.ts';
+import { removeMemberFromUpcomingMatches } from '../storms/rosterWrites.ts';
+import type { Timestamp } from '../time/timestamp.ts';
+import { getNameKey } from './names.ts';
+import { isLeader, type Rank } from './ranks.ts';
+import { members, type Member } from './tables.ts';
+
+/** The game allows 100. The margin lets officers add arrivals before they remove leavers. */
+export const MAX_ACTIVE_MEMBER_COUNT = 150;
+const MAX_ALIAS_COUNT = 20;
+
+export function createMember(fields: { id: string; name: string; rank: Rank }, joinedAt: Timestamp): Member {
+  return {
+    id: fields.id,
+    name: fields.name,
+    rank: fields.rank,
+    aliases: [],
+    status: 'active',
+    tenures: [{ joinedAt, leftAt: null }],
+    hasAccount: false,
+    totalPower: null,
+    totalPowerDate: null,
+    heroPower: null,
+    heroPowerDate: null,
+  };
+}
+
+/** Returns `member` with `name`, and with the previous name among its aliases. */
+export function applyRename(member: Member, name: string): Member {
+  const aliases = [...member.aliases, member.name].filter((alias) => getNameKey(alias) !== getNameKey(name));
+  return { ...member, name, aliases: aliases.slice(-MAX_ALIAS_COUNT) };
+}
+
+/** Returns the former `member` as active again. As in the game, a returning player starts at R1. */
+export function applyReturn(member: Member, joinedAt: Timestamp): Member {
+  return { ...member, status: 'active', rank: 'R1', tenures: [...member.tenures, { joinedAt, leftAt: null }] };
+}
+
+/** Writes an active `member`, provided that its name is free and the alliance has room. */
+export async function putActiveMember(records: RecordStore, member: Member): Promise<void> {
+  const otherMembers = (await records.listBy(members, 'status', 'active')).filter(({ id }) => id !== member.id);
+  const nameKey = getNameKey(member.name);
+  if (otherMembers.some(({ name }) => getNameKey(name) === nameKey))
+    throw new Refusal('nameTaken', { name: member.name });
+  if (otherMembers.length >= MAX_ACTIVE_MEMBER_COUNT)
+    throw new Refusal('allianceFull', { limit: MAX_ACTIVE_MEMBER_COUNT });
+  records.put(members, member);
+}
+
+/** Returns whether `member` is the only R5 with an account, without whom nobody could run the alliance. */
+export function isLastLeader(member: Member, activeMembers: readonly Member[]): boolean {
+  const leaders = activeMembers.filter((candidate) => isLeader(candidate) && candidate.hasAccount);
+  return leaders.length === 1 && leaders[0]?.id === member.id;
+}
+
+export async function requireNotLastLeader(records: RecordStore, member: Member): Promise<void> {
+  if (isLastLeader(member, await records.listBy(members, 'status', 'active'))) throw new Refusal('lastLeader');
+}
+
+/** Ends the access of the account that is linked to `member`, and returns the updated member. */
+export async function removeAccountLink(records: RecordStore, member: Member): Promise<Member> {
+  await requireNotLastLeader(records, member);
+  for (const link of await records.listBy(accountLinks, 'memberId', member.id)) records.delete(accountLinks, link);
+  const unlinkedMember = { ...member, hasAccount: false };
+  records.put(members, unlinkedMember);
+  return unlinkedMember;
+}
+
+/** Makes `member` a former member: access and future duties end, and history stays. */
+export async function endMembership(context: WriteContext, member: Member): Promise<void> {
+  const { records, currentTime } = context;
+  const unlinkedMember = await removeAccountLink(records, member);
+  const tenures = member.tenures.map((tenure) => ({ ...tenure, leftAt: tenure.leftAt ?? currentTime }));
+  records.put(members, { ...unlinkedMember, status: 'left', tenures });
+  await removeMemberFromUpcomingMatches(context, member.id);
+}

@@ -1,0 +1,29 @@
+import * as joinCommands from '../alliance/joinCommands.ts';
+import * as profileCommands from '../alliance/profileCommands.ts';
+import * as memberCommands from '../members/memberCommands.ts';
+import * as powerCommands from '../members/powerCommands.ts';
+import * as matchCommands from '../storms/matchCommands.ts';
+import * as resultCommands from '../storms/resultCommands.ts';
+import * as rosterCommands from '../storms/rosterCommands.ts';
+import * as signupCommands from '../storms/signupCommands.ts';
+
+/** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
+export const COMMANDS = [
+  ...Object.values(joinCommands),
+  ...Object.values(matchCommands),
+  ...Object.values(memberCommands),
+  ...Object.values(powerCommands),
+  ...Object.values(profileCommands),
+  ...Object.values(resultCommands),
+  ...Object.values(rosterCommands),
+  ...Object.values(signupCommands),
+];
+
+export type RegisteredCommand = (typeof COMMANDS)[number];
+export type CommandName = RegisteredCommand['name'];
+
+const commandsByName = new Map<string, RegisteredCommand>(COMMANDS.map((command) => [command.name, command]));
+
+export function findCommand(name: string): RegisteredCommand | undefined {
+  return commandsByName.get(name);
+}

@@ -1,0 +1,59 @@
+export const REFUSAL_CODES = [
+  // Any request
+  'invalidInput',
+  'notFound',
+  'alreadyExists',
+  'futureDate',
+  'offline',
+  'rateLimited',
+  'requestTooLarge',
+  'serverUnavailable',
+  'storageFailed',
+  'unexpectedError',
+  'unknownCommand',
+
+  // Permissions
+  'notSignedIn',
+  'notMember',
+  'officerOnly',
+  'leaderOnly',
+  'selfOrOfficerOnly',
+  'proRequired',
+
+  // Accounts
+  'accountExists',
+  'accountNotFound',
+  'invalidCode',
+  'invalidCredentials',
+  'mailUnavailable',
+
+  // Alliance and members
+  'allianceFull',
+  'allianceHasOtherAccounts',
+  'alreadyInAlliance',
+  'invalidInviteCode',
+  'lastLeader',
+  'memberHasAccount',
+  'memberInactive',
+  'nameTaken',
+  'tooManyJoinRequests',
+
+  // Storms
+  'alreadyReplaced',
+  'alreadyStarter',
+  'canyonDisabled',
+  'deadlineAfterStart',
+  'matchClosed',
+  'matchExists',
+  'matchNotInReview',
+  'matchStarted',
+  'noPreviousMatch',
+  'notRostered',
+  'rosterEmpty',
+  'rosteredInOtherTeam',
+  'signupsClosed',
+  'startersFull',
+  'substitutesFull',
+] as const;
+
+export type RefusalCode = (typeof REFUSAL_CODES)[number];

@@ -1,0 +1,5 @@
+export type StormEvent =
+  | { type: 'signupsOpened'; matchId: string }
+  | { type: 'rosterPublished'; matchId: string }
+  | { type: 'starterWithdrew'; matchId: string; memberId: string }
+  | { type: 'starterReplaced'; matchId: string; memberId: string; replacementId: string };

@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { allianceProfiles } from '../alliance/tables.ts';
+import { MAX_BRIEFING_LENGTH } from '../game/storms.ts';
+import { requireOfficer } from '../members/ranks.ts';
+import { defineCommand } from '../records/command.ts';
+import { IdSchema } from '../records/id.ts';
+import { createTextSchema } from '../text/textSchema.ts';
+import { getGameWeek } from '../time/gameTime.ts';
+import { areSignupsOpen, requireUnclosedMatch, requireUpcomingMatch } from './matchState.ts';
+import {
+  deleteMatch,
+  MatchScheduleSchema,
+  NewMatchSchema,
+  putNewMatch,
+  putScheduledMatch,
+  startSignups,
+  updateChildWeeks,
+} from './matchWrites.ts';
+import { requireValidRoster } from './rosterWrites.ts';
+import { applyStandingAvailability } from './signupWrites.ts';
+import { stormMatches } from './tables.ts';
+
+export const createMatch = defineCommand({
+  name: 'createMatch',
+  input: NewMatchSchema,
+  async execute(context, input) {
+    requireOfficer(context.actor);
+    await putNewMatch(context, { ...input, autoCreated: false });
+  },
+});
+
+export const rescheduleMatch = defineCommand({
+  name: 'rescheduleMatch',
+  input: MatchScheduleSchema,
+  async execute(context, { matchId, ...schedule }) {
+    const { records, actor, currentTime } = context;
+    requireOfficer(actor);
+    const previousMatch = await records.getOrThrow(stormMatches, { id: matchId });
+    requireUnclosedMatch(previousMatch);
+    const { resetTime } = await records.getOrThrow(allianceProfiles, {});
+    const match = { ...previousMatch, ...schedule, week: getGameWeek(schedule.startsAt, resetTime) };
+    await putScheduledMatch(records, match);
+    if (match.week !== previousMatch.week) {
+      await updateChildWeeks(records, match);
+      await requireValidRoster(records, match);
+    }
+    if (areSignupsOpen(match, currentTime)) await applyStandingAvailability(context, match);
+  },
+});
+
+export const cancelMatch = defineCommand({
+  name: 'cancelMatch',
+  input: v.object({ matchId: IdSchema }),
+  async execute({ records, actor }, { matchId }) {
+    requireOfficer(actor);
+    const match = await records.getOrThrow(stormMatches, { id: matchId });
+    requireUnclosedMatch(match);
+    await deleteMatch(records, match);
+  },
+});
+
+export const openSignups = defineCommand({
+  name: 'openSignups',
+  input: v.object({ matchId: IdSchema }),
+  async execute(context, { matchId }) {
+    requireOfficer(context.actor);
+    const match = await context.records.getOrThrow(stormMatches, { id: matchId });
+    requireUpcomingMatch(match, context.currentTime);
+    if (match.preparation === 'draft') await startSignups(context, match);
+  },
+});
+
+export const setBriefing = defineCommand({
+  name: 'setBriefing',
+  input: v.object({ matchId: IdSchema, briefing: createTextSchema(MAX_BRIEFING_LENGTH) }),
+  async execute({ records, actor }, { matchId, briefing }) {
+    requireOfficer(actor);
+    const match = await records.getOrThrow(stormMatches, { id: matchId });
+    requireUnclosedMatch(match);
+    records.put(stormMatches, { ...match, briefing });
+  },
+});
