@@ -1,4 +1,5 @@
 import { accountLinks, allianceProfiles, inviteCodes, joinRequests } from '../alliance/tables.ts';
+import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { members, powerSnapshots } from '../members/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
@@ -8,15 +9,18 @@ import { rosterSlots, signups, standingAvailabilities, stormMatches } from '../s
 export const TABLES: readonly Table[] = [
   accountLinks,
   allianceProfiles,
+  donations,
   inviteCodes,
   joinRequests,
   members,
+  minimums,
   powerSnapshots,
   rosterSlots,
   scores,
   signups,
   standingAvailabilities,
   stormMatches,
+  vsRecords,
 ];
 
 const tablesByName = new Map(TABLES.map((table) => [table.name, table]));
