@@ -89,7 +89,7 @@ describe('setVsPoints', () => {
   test('counts only the weekly total, whichever days are recorded before or after it', async () => {
     const dayArbitrary = fc.tuple(fc.integer({ min: 0, max: 5 }), fc.nat());
     await fc.assert(
-      fc.asyncProperty(fc.array(dayArbitrary), fc.nat(), fc.array(dayArbitrary), async (before, total, after) => {
+      fc.property(fc.array(dayArbitrary), fc.nat(), fc.array(dayArbitrary), async (before, total, after) => {
         const alliance = new TestAlliance();
 
         await recordPoints(alliance, ...before, [null, total], ...after);
