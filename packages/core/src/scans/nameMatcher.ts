@@ -32,7 +32,7 @@ export type NameMatcher = (scannedName: ScannedName) => NameMatch;
 export const MATCH_CONFIDENCES = { exact: 0.95, exactWithSimilarMember: 0.75, uncertain: 0.5, unmatched: 0.3 } as const;
 
 const MAX_SUGGESTION_COUNT = 3;
-const MIN_SUGGESTION_SIMILARITY = 0.35;
+const MIN_SUGGESTION_SIMILARITY = 0.45;
 /** The distance by which the best member must lead the second. */
 const MIN_DISTANCE_LEAD = 1;
 
