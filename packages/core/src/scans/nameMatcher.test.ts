@@ -49,8 +49,8 @@ describe('similar names', () => {
     expect(matchName({ name: 'Nim42', alternativeNames: ['Nim43'] }, ['Nim42', 'Nim43']).isConfident).toBe(false);
   });
 
-  test('is never confident about a name with an inserted letter', () => {
-    fc.assert(
+  test('is never confident about a name with an inserted letter', async () => {
+    await fc.assert(
       fc.property(
         fc.stringMatching(/^[a-z]{3,16}$/),
         fc.stringMatching(/^[a-z]$/),
