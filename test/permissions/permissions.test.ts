@@ -9,14 +9,14 @@ import { describe, expect, test } from 'vitest';
 import { createLeader, createMemberUser, createPendingUser, grantPro } from '../support/alliances.ts';
 import { TestSocket } from '../support/TestSocket.ts';
 import { TestUser } from '../support/TestUser.ts';
-import { useTestServer } from '../support/useTestServer.ts';
+import { startFileServer } from '../support/startFileServer.ts';
 import { ROLES, type PermissionCase, type Role, type Scenario } from './permissionCase.ts';
 
 const PERMISSION_CODES = ['notSignedIn', 'notMember', 'officerOnly', 'leaderOnly', 'selfOrOfficerOnly'];
 /** Its cases are the command cases. */
 const COMMAND_ROUTE = 'POST /alliances/:allianceId/commands/:name';
 
-const server = await useTestServer();
+const server = await startFileServer();
 const cases: PermissionCase[] = [];
 for (const fileName of readdirSync(new URL('cases', import.meta.url))) {
   const caseModule: { default: PermissionCase[] } = await import(`./cases/${fileName.replace('.ts', '')}.ts`);
