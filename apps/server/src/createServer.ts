@@ -13,6 +13,7 @@ import { registerErrorHandlers } from './http/errorHandlers.ts';
 import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
 import type { ServerContext, ServerServices } from './serverContext.ts';
+import { registerSpreadsheetRoutes } from './spreadsheets/spreadsheetRoutes.ts';
 import { registerSocketRoute } from './sync/socketRoute.ts';
 import { registerSyncRoutes } from './sync/syncRoutes.ts';
 
@@ -70,6 +71,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerUserRoutes(app, context);
   registerAllianceRoutes(app, context);
   registerSyncRoutes(app, context);
+  registerSpreadsheetRoutes(app, context);
   await registerSocketRoute(app, context, options.databaseUrl);
   await registerCleanUpJob(context);
 

@@ -1,6 +1,8 @@
+import { importRecords } from '@alliance/core/imports/importCommands';
+import { MAX_IMPORT_BODY_BYTES } from '@alliance/core/imports/importInput';
 import { parseInput } from '@alliance/core/records/refusal';
-import { CommandRequestSchema, PullRequestSchema } from '@alliance/core/sync/protocol';
-import type { FastifyInstance } from 'fastify';
+import { CommandRequestSchema, PullRequestSchema, type Update } from '@alliance/core/sync/protocol';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { getCaller } from '../auth/actors.ts';
 import type { ServerContext } from '../serverContext.ts';
@@ -26,12 +28,18 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
     return readUpdate(context, caller, parseInput(ChangesQuerySchema, request.query));
   });
 
-  // The reply is an update, so a phone learns a command's outcome and its effects together.
-  app.post('/alliances/:allianceId/commands/:name', async (request) => {
+  /** The reply is an update, so a phone learns a command's outcome and its effects together. */
+  async function handleCommand(request: FastifyRequest, name: string): Promise<Update> {
     const caller = await getCaller(context, request);
-    const { name } = parseInput(CommandParamsSchema, request.params);
     const commandRequest = parseInput(CommandRequestSchema, request.body);
     await executeCommand(context, caller, { ...commandRequest, name });
     return readUpdate(context, caller, commandRequest);
-  });
+  }
+
+  app.post('/alliances/:allianceId/commands/:name', (request) =>
+    handleCommand(request, parseInput(CommandParamsSchema, request.params).name),
+  );
+  app.post(`/alliances/:allianceId/commands/${importRecords.name}`, { bodyLimit: MAX_IMPORT_BODY_BYTES }, (request) =>
+    handleCommand(request, importRecords.name),
+  );
 }

@@ -1,6 +1,7 @@
 import * as joinCommands from '../alliance/joinCommands.ts';
 import * as profileCommands from '../alliance/profileCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
+import * as importCommands from '../imports/importCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
 import * as matchCommands from '../storms/matchCommands.ts';
@@ -11,6 +12,7 @@ import * as signupCommands from '../storms/signupCommands.ts';
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
   ...Object.values(contributionCommands),
+  ...Object.values(importCommands),
   ...Object.values(joinCommands),
   ...Object.values(matchCommands),
   ...Object.values(memberCommands),

@@ -38,6 +38,16 @@ export const REFUSAL_CODES = [
   'nameTaken',
   'tooManyJoinRequests',
 
+  // Spreadsheets
+  'sheetEmpty',
+  'sheetQuoteUnclosed',
+  'sheetTooComplex',
+  'sheetTooLarge',
+  'sheetTooManyColumns',
+  'sheetTooManyRows',
+  'sheetUnpackedTooLarge',
+  'sheetUnreadable',
+
   // Storms
   'alreadyReplaced',
   'alreadyStarter',
