@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { isPowerMetric } from '@alliance/core/contributions/metrics';
 import type { ValueChange } from '@alliance/core/imports/compareRows';
 import { detectLayout, findBestSheetIndex } from '@alliance/core/imports/detectLayout';
 import { findColumnIndex } from '@alliance/core/imports/layout';
@@ -37,7 +38,7 @@ function getLatestValue(changes: readonly ValueChange[], field: ValueChange['fie
 
 function describeEntry({ name, sheetRank, changes }: PreviewEntry): object {
   const otherValues = changes
-    .filter(({ field }) => field !== 'totalPower' && field !== 'heroPower')
+    .filter(({ field }) => !isPowerMetric(field))
     .map(({ previousValue: _previousValue, ...importValue }) => importValue);
   return {
     name,

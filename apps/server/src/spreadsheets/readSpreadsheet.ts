@@ -17,9 +17,25 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
 /** Unicode, and the Windows code pages in which Excel saves CSV. */
 const SPREADSHEET_ENCODINGS = [
-  ...['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'],
-  ...['cp874', 'cp932', 'cp949', 'gb18030', 'big5hkscs'],
-  ...['cp1250', 'cp1251', 'cp1252', 'cp1253', 'cp1254', 'cp1255', 'cp1256', 'cp1257', 'cp1258'],
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'cp874',
+  'cp932',
+  'cp949',
+  'gb18030',
+  'big5hkscs',
+  'cp1250',
+  'cp1251',
+  'cp1252',
+  'cp1253',
+  'cp1254',
+  'cp1255',
+  'cp1256',
+  'cp1257',
+  'cp1258',
 ];
 
 /** Returns the sheets of `upload` that are not empty. The content decides the format, not the file's name. */

@@ -3,7 +3,7 @@ import { requireOfficer } from '../members/ranks.ts';
 import { AmountSchema } from '../numbers/parseAmount.ts';
 import { defineCommand } from '../records/command.ts';
 import { DonationEntrySchema, putDonations, putVsPoints, VsEntrySchema, WeekSchema } from './contributionWrites.ts';
-import { MinimumMetricSchema, minimums } from './tables.ts';
+import { RecordMetricSchema, minimums } from './tables.ts';
 
 /** Every cell of a VS week for a full roster and the week's leavers. */
 const MAX_ENTRY_COUNT = 1400;
@@ -36,7 +36,7 @@ export const setVsPoints = defineCommand({
 
 export const setMinimum = defineCommand({
   name: 'setMinimum',
-  input: v.object({ metric: MinimumMetricSchema, week: WeekSchema, value: v.nullable(AmountSchema) }),
+  input: v.object({ metric: RecordMetricSchema, week: WeekSchema, value: v.nullable(AmountSchema) }),
   async execute({ records, actor }, minimum) {
     requireOfficer(actor);
     records.put(minimums, minimum);

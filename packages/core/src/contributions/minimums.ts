@@ -1,10 +1,10 @@
 import maxBy from 'lodash/maxBy.js';
 import type { RecordView } from '../records/recordStore.ts';
 import type { CalendarDate } from '../time/calendar.ts';
-import { minimums, type MinimumMetric } from './tables.ts';
+import { minimums, type RecordMetric } from './tables.ts';
 
 /** Returns the minimum that holds in `week`, or null when there is none. */
-export function getMinimum(view: RecordView, metric: MinimumMetric, week: CalendarDate): number | null {
+export function getMinimum(view: RecordView, metric: RecordMetric, week: CalendarDate): number | null {
   const earlierMinimums = view.listBy(minimums, 'metric', metric).filter((minimum) => minimum.week <= week);
   return maxBy(earlierMinimums, (minimum) => minimum.week)?.value ?? null;
 }

@@ -42,13 +42,13 @@ export const vsRecords = defineTable({
   historyField: 'week',
 });
 
-export const MinimumMetricSchema = v.picklist(['totalPower', 'heroPower', 'donations', 'vsDaily', 'vsWeekly']);
-export type MinimumMetric = v.InferOutput<typeof MinimumMetricSchema>;
+export const RecordMetricSchema = v.picklist(['totalPower', 'heroPower', 'donations', 'vsDaily', 'vsWeekly']);
+export type RecordMetric = v.InferOutput<typeof RecordMetricSchema>;
 
 /** A minimum holds from its `week` until the next record of the same metric. A `value` of null ends it. */
 export const minimums = defineTable({
   name: 'minimums',
-  schema: v.object({ metric: MinimumMetricSchema, week: v.string(), value: v.nullable(v.number()) }),
+  schema: v.object({ metric: RecordMetricSchema, week: v.string(), value: v.nullable(v.number()) }),
   keyFields: ['metric', 'week'],
   indexFields: ['metric'],
   readers: 'alliance',

@@ -1,9 +1,11 @@
 import memoize from 'lodash/memoize.js';
+import { isPowerMetric, isWeeklyMetric } from '../contributions/metrics.ts';
+import type { RecordMetric } from '../contributions/tables.ts';
 import { VS_DAY_COUNT } from '../contributions/vsPoints.ts';
 import type { ScoreCategory } from '../scores/tables.ts';
 import { addDays, getWeekdayIndex, getWeekStart, type CalendarDate } from '../time/calendar.ts';
 import type { ImportValue } from './importValues.ts';
-import { isScoreField, type DatedField } from './layout.ts';
+import { isScoreField } from './layout.ts';
 import type { ProblemCode } from './problems.ts';
 import type { ScoredEvent } from './scoredEvents.ts';
 import type { Reading } from './SheetReader.ts';
@@ -37,11 +39,14 @@ export class ReadingResolver {
   }
 
   private readonly resolveDate = memoize(
-    (field: DatedField, sheetDate: CalendarDate, weekdayIndex: number | null): { date: CalendarDate } | ProblemCode => {
+    (
+      field: RecordMetric,
+      sheetDate: CalendarDate,
+      weekdayIndex: number | null,
+    ): { date: CalendarDate } | ProblemCode => {
       const date = getStorageDate(field, sheetDate, weekdayIndex);
       // Power is dated by the officer's calendar, which can be a day ahead of the game's.
-      const isPower = field === 'totalPower' || field === 'heroPower';
-      if (date > addDays(this.options.today, isPower ? 1 : 0)) return 'dateInFuture';
+      if (date > addDays(this.options.today, isPowerMetric(field) ? 1 : 0)) return 'dateInFuture';
       return field === 'vsDaily' && getWeekdayIndex(date) >= VS_DAY_COUNT ? 'noDuelOnSunday' : { date };
     },
     (...parameters) => parameters.join(),
@@ -61,7 +66,7 @@ export class ReadingResolver {
   );
 }
 
-function getStorageDate(field: DatedField, sheetDate: CalendarDate, weekdayIndex: number | null): CalendarDate {
-  if (field === 'donations' || field === 'vsWeekly') return getWeekStart(sheetDate);
+function getStorageDate(field: RecordMetric, sheetDate: CalendarDate, weekdayIndex: number | null): CalendarDate {
+  if (isWeeklyMetric(field)) return getWeekStart(sheetDate);
   return field === 'vsDaily' && weekdayIndex !== null ? addDays(getWeekStart(sheetDate), weekdayIndex) : sheetDate;
 }

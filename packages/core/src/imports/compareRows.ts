@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
+import { isPowerMetric } from '../contributions/metrics.ts';
 import type { Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { getWeekStart } from '../time/calendar.ts';
@@ -67,7 +68,7 @@ export function compareRows(
 
 /** Power without a date is compared with the latest reading, so that an old sheet adds nothing on a later day. */
 function getPreviousValue(view: RecordView, member: Member, importValue: ImportValue, hasDate: boolean): number | null {
-  if (!hasDate && (importValue.field === 'totalPower' || importValue.field === 'heroPower')) {
+  if (!hasDate && 'date' in importValue && isPowerMetric(importValue.field)) {
     const latestDate = member[`${importValue.field}Date`];
     if (latestDate !== null && latestDate <= importValue.date) return member[importValue.field];
   }

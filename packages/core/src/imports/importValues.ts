@@ -1,18 +1,18 @@
 import * as v from 'valibot';
-import { donations, vsRecords } from '../contributions/tables.ts';
-import { getVsPoints, VS_DAY_COUNT } from '../contributions/vsPoints.ts';
-import { powerSnapshots, type Member } from '../members/tables.ts';
+import { getMetricValue } from '../contributions/metrics.ts';
+import { RecordMetricSchema } from '../contributions/tables.ts';
+import { VS_DAY_COUNT } from '../contributions/vsPoints.ts';
+import type { Member } from '../members/tables.ts';
 import { AmountSchema } from '../numbers/parseAmount.ts';
 import { IdSchema } from '../records/id.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { ScoreCategorySchema, scores } from '../scores/tables.ts';
-import { DateSchema, getWeekdayIndex, getWeekStart } from '../time/calendar.ts';
-import { DATED_FIELDS } from './layout.ts';
+import { DateSchema, getWeekdayIndex } from '../time/calendar.ts';
 
 /** One amount and where it is stored. The `date` of a weekly amount is the week's Monday. */
 export const ImportValueSchema = v.pipe(
   v.variant('field', [
-    v.object({ field: v.picklist(DATED_FIELDS), date: DateSchema, value: AmountSchema }),
+    v.object({ field: RecordMetricSchema, date: DateSchema, value: AmountSchema }),
     v.object({ field: ScoreCategorySchema, eventId: IdSchema, value: AmountSchema }),
   ]),
   v.check((importValue) => importValue.field !== 'vsDaily' || getWeekdayIndex(importValue.date) < VS_DAY_COUNT),
@@ -29,16 +29,5 @@ export function getStoredValue(view: RecordView, { id: memberId }: Member, impor
   if ('eventId' in importValue) {
     return view.get(scores, { memberId, eventId: importValue.eventId, category: importValue.field })?.value ?? null;
   }
-  const { field, date } = importValue;
-  switch (field) {
-    case 'totalPower':
-    case 'heroPower':
-      return view.get(powerSnapshots, { memberId, date })?.[field] ?? null;
-    case 'donations':
-      return view.get(donations, { memberId, week: date })?.amount ?? null;
-    case 'vsWeekly':
-      return getVsPoints(view.get(vsRecords, { memberId, week: date }), null);
-    case 'vsDaily':
-      return getVsPoints(view.get(vsRecords, { memberId, week: getWeekStart(date) }), getWeekdayIndex(date));
-  }
+  return getMetricValue(view, memberId, { metric: importValue.field, date: importValue.date });
 }

@@ -2,6 +2,8 @@ import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import maxBy from 'lodash/maxBy.js';
 import { putDonations, putVsPoints } from '../contributions/contributionWrites.ts';
+import { isPowerMetric } from '../contributions/metrics.ts';
+import type { RecordMetric } from '../contributions/tables.ts';
 import { setPower } from '../members/powerCommands.ts';
 import { powerSnapshots } from '../members/tables.ts';
 import type { CommandContext, WriteContext } from '../records/command.ts';
@@ -10,9 +12,8 @@ import { putMatchScores } from '../storms/results.ts';
 import { stormMatches } from '../storms/tables.ts';
 import { getWeekdayIndex, getWeekStart, type CalendarDate } from '../time/calendar.ts';
 import type { ImportedPlayer } from './importInput.ts';
-import type { DatedField } from './layout.ts';
 
-interface DatedValue<TField extends DatedField = DatedField> {
+interface DatedValue<TField extends RecordMetric = RecordMetric> {
   readonly memberId: string;
   readonly field: TField;
   readonly date: CalendarDate;
@@ -42,7 +43,7 @@ export async function putImportedValues(context: CommandContext, players: readon
 function isPowerValue<TValue extends DatedValue>(
   datedValue: TValue,
 ): datedValue is TValue & DatedValue<'totalPower' | 'heroPower'> {
-  return datedValue.field === 'totalPower' || datedValue.field === 'heroPower';
+  return isPowerMetric(datedValue.field);
 }
 
 async function putPowerHistory(

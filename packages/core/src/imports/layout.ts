@@ -1,11 +1,10 @@
 import * as v from 'valibot';
+import { isPowerMetric } from '../contributions/metrics.ts';
+import { RecordMetricSchema } from '../contributions/tables.ts';
 import { ScoreCategorySchema, type ScoreCategory } from '../scores/tables.ts';
 
-export const DATED_FIELDS = ['totalPower', 'heroPower', 'donations', 'vsWeekly', 'vsDaily'] as const;
-export type DatedField = (typeof DATED_FIELDS)[number];
-
 /** The fields whose cells hold an amount. */
-export const VALUE_FIELDS = [...DATED_FIELDS, ...ScoreCategorySchema.options] as const;
+export const VALUE_FIELDS = [...RecordMetricSchema.options, ...ScoreCategorySchema.options] as const;
 export const ValueFieldSchema = v.picklist(VALUE_FIELDS);
 export type ValueField = (typeof VALUE_FIELDS)[number];
 
@@ -66,5 +65,5 @@ export function updateColumn(layout: Layout, columnIndex: number, changes: Parti
 
 /** Returns whether `layout` describes a list of members, rather than their results. */
 export function isRosterLayout({ columns }: Layout): boolean {
-  return columns.every(({ field }) => !isValueField(field) || field === 'totalPower' || field === 'heroPower');
+  return columns.every(({ field }) => !isValueField(field) || isPowerMetric(field));
 }
