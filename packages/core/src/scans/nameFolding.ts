@@ -1,5 +1,6 @@
 /** Each key lists the lower-case characters that look like it, in either case, in the game's fonts. */
 const LOOKALIKES_BY_CHARACTER: Record<string, string> = {
+  4: '&',
   a: 'аαδλ∆ᗩ',
   b: 'вβßь',
   c: 'сςᑕ',

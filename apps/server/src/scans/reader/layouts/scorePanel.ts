@@ -1,0 +1,48 @@
+import type { OcrEngine } from '../ocr/OcrEngine.ts';
+import { getCenterY, getHeight, getWidth, uniteBoxes, type Box } from '../pixels/box.ts';
+import type { Page } from '../pixels/page.ts';
+import { getSurroundingColor } from '../pixels/rgbImage.ts';
+import type { AmountReading } from '../values/amountVotes.ts';
+import { probeLine, readAmount, type AmountField, type ProbedLine } from '../values/readAmount.ts';
+import { isNumeral } from './listRow.ts';
+
+export interface ScorePanel {
+  readonly ownScore: AmountReading;
+  readonly opponentScore: AmountReading;
+  readonly box: Box;
+}
+
+const SCORE_FIELD: AmountField = { style: 'outlined', hasCaption: false, notations: ['grouped', 'plain'] };
+const MIN_HUE_DIFFERENCE = 70;
+
+/** Finds the two scores of a results mail: a number on blue (own) level with a number on red (opponent). */
+export async function readScorePanel(
+  engine: OcrEngine,
+  { image, lines, textHeight }: Page,
+): Promise<ScorePanel | undefined> {
+  async function listNumerals(side: 'blue' | 'red'): Promise<ProbedLine[]> {
+    const sideLines = lines.filter((line) => {
+      if (getHeight(line) < textHeight * 0.7 || getWidth(line) > getHeight(line) * 9) return false;
+      const [red, , blue] = getSurroundingColor(image, line);
+      return (side === 'blue' ? blue - red : red - blue) >= MIN_HUE_DIFFERENCE;
+    });
+    const probedLines = await Promise.all(sideLines.map((box) => probeLine(engine, image, box, SCORE_FIELD)));
+    return probedLines.filter(({ text }) => isNumeral(text));
+  }
+
+  const [ownLines, opponentLines] = await Promise.all([listNumerals('blue'), listNumerals('red')]);
+  const pairs = ownLines.flatMap((own) =>
+    opponentLines
+      .filter(({ box }) => Math.abs(getCenterY(box) - getCenterY(own.box)) <= textHeight * 0.5)
+      .map((opponent) => ({ own, opponent })),
+  );
+  // Warzone numbers and attendance whose `#` or `/` was misread have no group separator.
+  const groupedPair = pairs.find(({ own, opponent }) => /\d[.,]\d{3}/.test(`${own.text} ${opponent.text}`));
+  const pair = groupedPair ?? pairs.at(-1);
+  if (pair === undefined) return undefined;
+  const [ownScore, opponentScore] = await Promise.all([
+    readAmount(engine, image, pair.own, SCORE_FIELD),
+    readAmount(engine, image, pair.opponent, SCORE_FIELD),
+  ]);
+  return { ownScore, opponentScore, box: uniteBoxes(pair.own.box, pair.opponent.box) };
+}

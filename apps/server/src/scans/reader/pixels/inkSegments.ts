@@ -1,0 +1,55 @@
+import { cropPlane, type Plane } from './components.ts';
+import { INK_TEXT_HEIGHT } from './ink.ts';
+
+/** A range of columns. `right` is exclusive. */
+interface ColumnRange {
+  readonly left: number;
+  readonly right: number;
+}
+
+const INK_THRESHOLD = 140;
+
+function listInkRows({ data, width, height }: Plane, x: number): number[] {
+  const rows: number[] = [];
+  for (let y = 0; y < height; y++) {
+    if ((data[y * width + x] ?? 0) >= INK_THRESHOLD) rows.push(y);
+  }
+  return rows;
+}
+
+function listColumnRanges(width: number, isIncluded: (x: number) => boolean): ColumnRange[] {
+  const ranges: ColumnRange[] = [];
+  for (let left = 0; left < width; left++) {
+    let right = left;
+    while (right < width && isIncluded(right)) right++;
+    if (right > left) ranges.push({ left, right });
+    left = right;
+  }
+  return ranges;
+}
+
+export function cropColumns(ink: Plane, left: number, right = ink.width): Plane {
+  return cropPlane(ink, { left: Math.round(left), top: 0, right: Math.round(right), bottom: ink.height });
+}
+
+/** Returns the number at the end of `Caption: 12.3M`, or all of `ink` when it has no space at a plausible column. */
+export function cropLastWord(ink: Plane): Plane {
+  const gaps = listColumnRanges(ink.width, (x) => listInkRows(ink, x).length < 2).filter(({ left, right }) => {
+    const remainingWidth = (ink.width - right) / INK_TEXT_HEIGHT;
+    return left > 0 && remainingWidth >= 2.1 && remainingWidth <= 8;
+  });
+  const maxGapWidth = Math.max(...gaps.map(({ left, right }) => right - left));
+  const space = gaps.findLast(({ left, right }) => right - left >= maxGapWidth * 0.75);
+  return space === undefined ? ink : cropColumns(ink, (space.left + space.right) / 2);
+}
+
+/** Returns the column after the `]` of a line that starts with `[`, which is the next stroke as tall as that bracket. */
+export function findTagEnd(ink: Plane): number | undefined {
+  const columns = Array.from({ length: ink.width }, (_, x) => listInkRows(ink, x));
+  const bracketHeight = Math.max(...columns.slice(0, INK_TEXT_HEIGHT / 2).map((rows) => rows.length));
+  if (bracketHeight < INK_TEXT_HEIGHT * 0.7) return undefined;
+  const stroke = listColumnRanges(ink.width, (x) => (columns[x]?.length ?? 0) >= bracketHeight * 0.91).find(
+    ({ left }) => left >= bracketHeight * 1.3 && left <= bracketHeight * 4.6,
+  );
+  return stroke === undefined ? undefined : Math.min(ink.width - 1, stroke.right + 3);
+}

@@ -1,0 +1,98 @@
+import { CONFIDENCE_THRESHOLD } from '@alliance/core/scans/reading';
+import type { OcrEngine } from '../ocr/OcrEngine.ts';
+import type { Rendering } from '../ocr/renderLine.ts';
+import { getHeight, type Box } from '../pixels/box.ts';
+import type { Plane } from '../pixels/components.ts';
+import { extractInk, type TextStyle } from '../pixels/ink.ts';
+import { cropLastWord } from '../pixels/inkSegments.ts';
+import type { RgbImage } from '../pixels/rgbImage.ts';
+import {
+  parseAmountVote,
+  tallyVotes,
+  VALUE_CONFIDENCES,
+  type AmountFormat,
+  type AmountReading,
+  type AmountVote,
+} from './amountVotes.ts';
+
+export interface AmountField extends AmountFormat {
+  readonly style: TextStyle;
+  /** The line is `Caption: value`. */
+  readonly hasCaption: boolean;
+}
+
+/** A line after one OCR pass, which is enough to tell whether it holds a value. */
+export interface ProbedLine {
+  readonly box: Box;
+  readonly ink: Plane;
+  readonly text: string;
+}
+
+interface Attempt extends Rendering {
+  readonly isDigitsOnly?: boolean;
+}
+
+/** The game's digits are heavier and wider than Tesseract's training data, so these renderings thin and narrow them. */
+const BARE_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
+  { padding: 0.2, aspect: 0.8, gamma: 2.2 },
+  { padding: 0.1, aspect: 1, gamma: 1.5, isRaw: true, isDigitsOnly: true },
+  { padding: 0.35, aspect: 0.75, gamma: 2.2, isDigitsOnly: true },
+  { padding: 0.2, aspect: 1.1, gamma: 2.2, isRaw: true, isDigitsOnly: true },
+  { padding: 0.08, aspect: 0.75, gamma: 2.2, isDigitsOnly: true },
+  { padding: 0.2, aspect: 0.95, gamma: 1, isDigitsOnly: true },
+];
+
+/** Captioned values are smaller and lighter. Alternating whole lines with the last word checks where the value starts. */
+const CAPTIONED_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
+  { padding: 0.2, aspect: 1, gamma: 1.2 },
+  { padding: 0.1, aspect: 1.2, gamma: 1.6, isRaw: true, isDigitsOnly: true },
+  { padding: 0.25, aspect: 1.2, gamma: 1, isDigitsOnly: true },
+  { padding: 0.12, aspect: 1.15, gamma: 1, isRaw: true },
+  { padding: 0.1, aspect: 0.95, gamma: 1, isDigitsOnly: true },
+  { padding: 0.3, aspect: 1.25, gamma: 1.5 },
+  { padding: 0.25, aspect: 1.35, gamma: 2.2, isRaw: true, isDigitsOnly: true },
+  { padding: 0.15, aspect: 0.9, gamma: 0.8 },
+];
+
+/** In pixels of the upload. Below it, all renderings tend to make the same error. */
+const MIN_RELIABLE_TEXT_HEIGHT = 7;
+const MIN_LARGE_TEXT_HEIGHT = 10;
+
+function getAttempts({ hasCaption, style }: AmountField): readonly [Attempt, ...Attempt[]] {
+  return hasCaption || style === 'outlined' ? CAPTIONED_ATTEMPTS : BARE_ATTEMPTS;
+}
+
+export async function probeLine(engine: OcrEngine, image: RgbImage, box: Box, field: AmountField): Promise<ProbedLine> {
+  const ink = await extractInk(image, box, field.style);
+  const { text } = await engine.recognizeLine(ink, getAttempts(field)[0]);
+  return { box, ink, text };
+}
+
+async function recognizeAttempt(engine: OcrEngine, ink: Plane, attempt: Attempt, field: AmountField): Promise<string> {
+  if (!attempt.isDigitsOnly) return (await engine.recognizeLine(ink, attempt)).text;
+  // A crop can keep part of the caption, which a restricted character set would turn into digits.
+  if (field.hasCaption) return (await engine.recognizeLine(cropLastWord(ink), attempt)).text;
+  const allowedCharacters = field.notations.includes('abbreviated') ? '0123456789.,KMGB' : '0123456789.,';
+  return (await engine.recognizeLine(ink, attempt, { allowedCharacters })).text;
+}
+
+/** Reads `line` in further renderings until enough of them agree. */
+export async function readAmount(
+  engine: OcrEngine,
+  image: RgbImage,
+  line: ProbedLine,
+  field: AmountField,
+): Promise<AmountReading> {
+  const uploadedHeight = getHeight(line.box) / image.scale;
+  const minWeight = field.hasCaption || uploadedHeight < MIN_LARGE_TEXT_HEIGHT ? 3 : 2;
+  const votes: AmountVote[] = [];
+  for (const [index, attempt] of getAttempts(field).entries()) {
+    const text = index === 0 ? line.text : await recognizeAttempt(engine, line.ink, attempt, field);
+    const vote = parseAmountVote(text, field);
+    if (vote !== undefined) votes.push(vote);
+    if (tallyVotes(votes, minWeight).confidence >= CONFIDENCE_THRESHOLD) break;
+  }
+  const { candidates, confidence } = tallyVotes(votes, minWeight);
+  const maxConfidence = uploadedHeight < MIN_RELIABLE_TEXT_HEIGHT ? VALUE_CONFIDENCES.doubtful : 1;
+  return { candidates, confidence: Math.min(confidence, maxConfidence) };
+}
