@@ -19,6 +19,7 @@ import { members } from './tables.ts';
 export const addMember = defineCommand({
   name: 'addMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema, rank: RankSchema }),
+  getTypedText: ({ name }) => name,
   async execute({ records, actor, currentTime }, { memberId, name, rank }) {
     requireOfficer(actor);
     if (rank !== 'R1') requireLeader(actor);
@@ -30,6 +31,7 @@ export const addMember = defineCommand({
 export const renameMember = defineCommand({
   name: 'renameMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
+  getTypedText: ({ name }) => name,
   async execute({ records, actor }, { memberId, name }) {
     requireSelfOrOfficer(actor, memberId);
     await putActiveMember(records, applyRename(await getActiveMember(records, memberId), name));
@@ -62,6 +64,7 @@ export const removeMember = defineCommand({
 export const restoreMember = defineCommand({
   name: 'restoreMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
+  getTypedText: ({ name }) => name,
   async execute({ records, actor, currentTime }, { memberId, name }) {
     requireOfficer(actor);
     const member = await records.getOrThrow(members, { id: memberId });

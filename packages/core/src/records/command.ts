@@ -1,4 +1,4 @@
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import type { Actor } from '../members/ranks.ts';
 import type { AllianceEvent } from '../registry/events.ts';
 import type { Timestamp } from '../time/timestamp.ts';
@@ -31,12 +31,16 @@ export interface Command<TInput = unknown, TName extends string = string> {
   readonly input: v.GenericSchema<TInput, unknown>;
   /** Validates `input`, then executes the command. */
   readonly execute: (context: CommandContext, input: unknown) => Promise<void>;
+  /** Returns the free text in `input`, which the app offers back after a refusal. */
+  readonly getTypedText: (input: unknown) => string | undefined;
 }
 
 interface CommandDefinition<TInput, TParsedInput, TName> {
   name: TName;
   mode?: CommandMode;
   input: v.GenericSchema<TInput, TParsedInput>;
+  /** Returns what the player typed, for a command that carries free text. */
+  getTypedText?: (input: TParsedInput) => string;
   /** Must be deterministic, because the phone replays it: new ids and intended dates arrive in `input`. */
   execute: (context: CommandContext, input: TParsedInput) => Promise<void>;
 }
@@ -49,5 +53,9 @@ export function defineCommand<TInput, TParsedInput, const TName extends string>(
     mode: definition.mode ?? 'predicted',
     input: definition.input,
     execute: async (context, input) => definition.execute(context, parseInput(definition.input, input)),
+    getTypedText(input) {
+      const result = v.safeParse(definition.input, input);
+      return result.success ? definition.getTypedText?.(result.output) : undefined;
+    },
   };
 }

@@ -73,6 +73,7 @@ export const openSignups = defineCommand({
 export const setBriefing = defineCommand({
   name: 'setBriefing',
   input: v.object({ matchId: IdSchema, briefing: createTextSchema(MAX_BRIEFING_LENGTH) }),
+  getTypedText: ({ briefing }) => briefing,
   async execute({ records, actor }, { matchId, briefing }) {
     requireOfficer(actor);
     const match = await records.getOrThrow(stormMatches, { id: matchId });

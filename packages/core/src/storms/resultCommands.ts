@@ -27,6 +27,7 @@ export const closeMatch = defineCommand({
     ownScore: v.nullable(AmountSchema),
     opponentScore: v.nullable(AmountSchema),
   }),
+  getTypedText: ({ opponent }) => opponent,
   async execute({ records, actor, currentTime }, { matchId, ...outcome }) {
     requireOfficer(actor);
     const match = await records.getOrThrow(stormMatches, { id: matchId });

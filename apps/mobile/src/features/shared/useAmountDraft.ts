@@ -1,0 +1,39 @@
+import { formatAmount } from '@alliance/core/numbers/formatAmount';
+import { parseAmount } from '@alliance/core/numbers/parseAmount';
+import * as v from 'valibot';
+import { useAlliance } from '../shell/contexts.ts';
+
+const EditedTextsSchema = v.record(v.string(), v.string());
+
+export interface AmountDraft {
+  /** The typed text of a cell, or else its stored value. */
+  readonly getText: (cellKey: string) => string;
+  readonly setText: (cellKey: string, text: string) => void;
+  /** The valid cells that differ from their stored value. A null `value` means that the cell was emptied. */
+  readonly changes: readonly { cellKey: string; value: number | null }[];
+  readonly invalidCount: number;
+  readonly clear: () => void;
+}
+
+/**
+ * The cells that the player has edited in a grid of amounts, kept on the phone under `draftKey` until `clear`.
+ * Untouched cells follow the stored values, so saving never overwrites another officer's work. Call it in an observer.
+ */
+export function useAmountDraft(draftKey: string, getStoredValue: (cellKey: string) => number | null): AmountDraft {
+  const { drafts } = useAlliance();
+  const getEditedTexts = (): Record<string, string> => drafts.get(draftKey, EditedTextsSchema) ?? {};
+  const editedTexts = getEditedTexts();
+  const cells = Object.entries(editedTexts).map(([cellKey, text]) => ({ cellKey, result: parseAmount(text) }));
+  return {
+    getText(cellKey) {
+      const storedValue = getStoredValue(cellKey);
+      return editedTexts[cellKey] ?? (storedValue === null ? '' : formatAmount(storedValue));
+    },
+    setText: (cellKey, text) => drafts.set(draftKey, { ...getEditedTexts(), [cellKey]: text }),
+    changes: cells.flatMap(({ cellKey, result }) =>
+      result.isValid && result.value !== getStoredValue(cellKey) ? [{ cellKey, value: result.value }] : [],
+    ),
+    invalidCount: cells.filter(({ result }) => !result.isValid).length,
+    clear: () => drafts.delete(draftKey),
+  };
+}

@@ -1,0 +1,36 @@
+export const shellText = {
+  tabs: { hub: 'Hub', events: 'Events', timers: 'Timers', stats: 'Stats', alliance: 'Alliance' },
+  changeNotSaved: 'Not saved',
+  namedChangeNotSaved: '{{change}} not saved',
+  membershipEnded: 'You’re no longer in {{allianceName}}',
+  sessionExpired: 'Your session has ended',
+  offline: 'Offline. Changes will sync when you’re back.',
+  offlineWithChanges_one: 'Offline. {{count}} change will sync when you’re back.',
+  offlineWithChanges_other: 'Offline. {{count}} changes will sync when you’re back.',
+  unsaved: {
+    banner_one: '{{count}} change wasn’t saved.',
+    banner_other: '{{count}} changes weren’t saved.',
+    review: 'Review',
+    title: 'Changes not saved',
+    dismiss: 'Dismiss',
+    copyText: 'Copy text',
+    emptyTitle: 'Everything is saved',
+    emptyMessage: 'If the server ever turns down a change, it waits here with what you typed.',
+  },
+  firstSync: {
+    title: 'Can’t reach the server',
+    message: 'Your alliance has to load once before it works offline. Check your connection.',
+    signOut: 'Sign out',
+  },
+  crash: { title: 'Something went wrong', message: 'Nothing you saved is lost. Try again, or restart the app.' },
+  notFound: {
+    title: 'Nothing here',
+    message: 'This link is out of date, or the page has been deleted.',
+    home: 'Go to My Hub',
+  },
+  officersOnly: {
+    title: 'For officers',
+    message: 'Only an R4 or R5 can open this. Ask one if something needs changing.',
+  },
+  history: { title: 'Not on this phone', message: 'Older weeks load from the server. Connect to see this one.' },
+} as const;

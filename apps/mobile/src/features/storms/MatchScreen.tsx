@@ -1,0 +1,48 @@
+import { getMatchState } from '@alliance/core/storms/matchState';
+import { router, useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactElement } from 'react';
+import { formatEventTime } from '../../i18n/formatTime.ts';
+import { SegmentedControl } from '../../ui/choices.tsx';
+import { StackHeader } from '../../ui/headers.tsx';
+import { ScreenFrame } from '../../ui/Screen.tsx';
+import { HistoryGate } from '../shared/HistoryGate.tsx';
+import { useAlliance } from '../shell/contexts.ts';
+import type { MatchProps } from './MatchRoute.tsx';
+import { MATCH_TABS } from './matchTabs.ts';
+import { getMatchTitle } from './matchTitles.ts';
+
+export const MatchScreen = observer(function MatchScreen({ match }: MatchProps): ReactElement {
+  const { clock, profile } = useAlliance();
+  const currentTime = clock.observeMinute();
+  const state = getMatchState(match, currentTime);
+  // The tab stays put when the state changes while the screen is open.
+  const [initialTab] = useState(
+    () => MATCH_TABS.find(({ defaultStates }) => defaultStates.includes(state)) ?? MATCH_TABS[0],
+  );
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tab = MATCH_TABS.find(({ name }) => name === params.tab) ?? initialTab;
+
+  const header = (
+    <>
+      <StackHeader
+        title={getMatchTitle(match)}
+        subtitle={`${t(`storms.states.${state}`)} · ${formatEventTime(match.startsAt, currentTime, profile.resetTime)}`}
+      />
+      <SegmentedControl
+        label={t('storms.tabs.label')}
+        options={MATCH_TABS.map(({ name }) => ({ value: name, label: t(`storms.tabs.${name}`) }))}
+        value={tab?.name ?? null}
+        onChange={(name) => router.setParams({ tab: name })}
+      />
+    </>
+  );
+  return (
+    <ScreenFrame header={header}>
+      <HistoryGate from={match.week} isPadded>
+        {tab && <tab.Content match={match} />}
+      </HistoryGate>
+    </ScreenFrame>
+  );
+});

@@ -1,0 +1,15 @@
+import type { MatchState } from '@alliance/core/storms/matchState';
+import type { ComponentType } from 'react';
+import type { MatchProps } from './MatchRoute.tsx';
+
+interface MatchTab {
+  /** The route's `tab` parameter and the key under `storms.tabs`. */
+  readonly name: 'signups' | 'roster' | 'map' | 'briefing' | 'results';
+  /** Renders a `ScrollArea` or `SectionedList`, and optionally a `Footer`. */
+  readonly Content: ComponentType<MatchProps>;
+  /** The states in which the match opens on this tab. */
+  readonly defaultStates: readonly MatchState[];
+}
+
+/** In display order. */
+export const MATCH_TABS: readonly MatchTab[] = [];

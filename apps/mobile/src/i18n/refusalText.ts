@@ -1,0 +1,69 @@
+import type { RefusalCode } from '@alliance/core/registry/refusalCodes';
+
+export const refusalText = {
+  // Any request
+  invalidInput: 'Something in that entry isn’t valid. Check it and try again.',
+  notFound: 'It has been deleted in the meantime.',
+  alreadyExists: 'It has been added already.',
+  futureDate: 'That date is in the future.',
+  offline: 'You’re offline. Try again when you have a connection.',
+  rateLimited: 'Too many tries. Wait a few minutes and try again.',
+  requestTooLarge: 'That’s too large to send.',
+  serverUnavailable: 'The server isn’t answering. Try again in a moment.',
+  storageFailed: 'This phone couldn’t store it. Free up some space and try again.',
+  unexpectedError: 'Something went wrong. Try again.',
+  unknownCommand: 'The server doesn’t support this yet.',
+
+  // Permissions
+  notSignedIn: 'Sign in again to continue.',
+  notMember: 'You’re no longer in this alliance.',
+  officerOnly: 'Only an R4 or R5 can do that.',
+  leaderOnly: 'Only the R5 can do that.',
+  selfOrOfficerOnly: 'Only an R4 or R5 can do that for someone else.',
+  proRequired: 'That’s part of Pro.',
+
+  // Accounts
+  accountExists: 'You already have an account with this e-mail. Sign in, or reset your password.',
+  accountNotFound: 'There’s no account with this e-mail yet. Create one instead.',
+  invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  invalidCredentials: 'That e-mail and password don’t match.',
+  mailUnavailable: 'We couldn’t send the e-mail. Check the address and try again.',
+
+  // Alliance and members
+  allianceFull: 'The member list is full at {{limit}}. Remove someone who has left first.',
+  allianceHasOtherAccounts: 'Others still use this alliance. Make one of them R5 and leave instead.',
+  alreadyInAlliance: 'You’re already in an alliance, or waiting to join one.',
+  invalidInviteCode: 'No alliance has that code. Ask an officer for the current one.',
+  lastLeader: 'The alliance needs an R5 with an account. Promote someone first.',
+  memberHasAccount: '{{name}} is already linked to another account.',
+  memberInactive: '{{name}} is no longer in the alliance.',
+  nameTaken: 'Another member is already called {{name}}.',
+  tooManyJoinRequests: 'This alliance has too many people waiting. Ask an officer to clear the list.',
+
+  // Spreadsheets
+  sheetEmpty: 'There’s nothing in this sheet.',
+  sheetQuoteUnclosed: 'Row {{row}} opens a quotation mark that is never closed.',
+  sheetTooComplex: 'This workbook is too complex. Save the sheet you need as CSV.',
+  sheetTooLarge: 'This file is larger than {{limit}} MB.',
+  sheetTooManyColumns: 'This sheet has more than {{limit}} columns.',
+  sheetTooManyRows: 'This sheet has more than {{limit}} rows.',
+  sheetUnpackedTooLarge: 'This workbook holds more than {{limit}} MB of data.',
+  sheetUnreadable: 'This isn’t a readable CSV, XLSX or text file.',
+
+  // Storms
+  alreadyReplaced: 'That starter has been replaced already.',
+  alreadyStarter: '{{name}} is a starter already.',
+  canyonDisabled: 'Canyon Storm is turned off in the alliance settings.',
+  deadlineAfterStart: 'Sign-ups must close before the match starts.',
+  matchClosed: 'This match is closed. Reopen it to make changes.',
+  matchExists: 'Team {{team}} already has this Storm that week.',
+  matchNotInReview: 'Results can be entered from an hour after the start.',
+  matchStarted: 'This match has already started.',
+  noPreviousMatch: 'There was no match last week to copy from.',
+  notRostered: '{{name}} isn’t on this roster.',
+  rosterEmpty: 'Add at least one starter first.',
+  rosteredInOtherTeam: '{{name}} is on team {{team}} this week.',
+  signupsClosed: 'Sign-ups for this match are closed. Ask an officer.',
+  startersFull: 'The starting line-up is full. Move someone out first.',
+  substitutesFull: 'The bench is full. Move someone out first.',
+} as const satisfies Record<RefusalCode, string>;

@@ -1,0 +1,10 @@
+import type { DemoContext } from './demoContext.ts';
+import { seedMembers } from './seedMembers.ts';
+import { seedStorms } from './seedStorms.ts';
+
+/** Run in order, so a function may read the records of those before it. */
+export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = [
+  // Members come first, since every other record refers to them.
+  seedMembers,
+  seedStorms,
+];
