@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { validationText } from './validationText.ts';
 
 export function getRefusalMessage({ code, values }: RefusalData): string {
-  return t(`refusals.${code}`, { replace: values });
+  return t(`refusals.${code}`, { replace: values, defaultValue: t('refusals.unexpectedError') });
 }
 
 export function getUnsavedTitle(commandName: string | undefined): string {
