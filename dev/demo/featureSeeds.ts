@@ -1,4 +1,5 @@
 import type { DemoContext } from './demoContext.ts';
+import { seedContributions } from './seedContributions.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedStorms } from './seedStorms.ts';
 
@@ -7,4 +8,5 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   // Members come first, since every other record refers to them.
   seedMembers,
   seedStorms,
+  seedContributions,
 ];
