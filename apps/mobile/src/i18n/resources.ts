@@ -1,5 +1,6 @@
 import { authText } from '../features/auth/text.ts';
 import { eventsText } from '../features/events/text.ts';
+import { proText } from '../features/pro/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { commandText } from './commandText.ts';
@@ -12,6 +13,7 @@ export const translation = {
   commands: commandText,
   common: commonText,
   events: eventsText,
+  pro: proText,
   refusals: refusalText,
   shell: shellText,
   storms: stormsText,
