@@ -6,7 +6,7 @@ export interface TaggedName {
 }
 
 const OPENING_BRACKET_PATTERN = /^[[({［【]/u;
-const BRACKETED_PATTERN = /^.{0,2}?[[({［【]\s*([^\])}］】]{1,6}?)\s*[\])}］】]+\s*(.+)$/u;
+const BRACKETED_PATTERN = /^.{0,2}?[[({［【]\s*([^\])}］】]{1,6}?)\s*[\])}］】]\s*(.+)$/u;
 const UNOPENED_PATTERN = /^[Il1|]?([^\s\]]{2,5})\]\s*(.+)$/u;
 /** The characters that OCR returns for a closing bracket. */
 const MISREAD_CLOSING_PATTERN = /^[Iil1|!jJ)}]\s*(.+)$/u;

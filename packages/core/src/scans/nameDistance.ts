@@ -6,7 +6,23 @@ const CONFUSION_COST = 0.5;
 const DECORATION_COST = 0.2;
 
 /** Folded characters that OCR often exchanges. */
-const CONFUSABLE_GROUPS = ['bs38', 'bg6', 'gq9', 'z27', 'ce', 'do', 'ao', 'uv', 'vy', 'ft', 'lt', 'lj', 'hn', 'a4'];
+const CONFUSABLE_GROUPS = [
+  'bs38',
+  'bg6',
+  'gq9',
+  'z27',
+  'ce',
+  'do',
+  'ao',
+  'uv',
+  'vy',
+  'ft',
+  'lt',
+  'lj',
+  'hn',
+  'bh',
+  'a4',
+];
 const CONFUSABLE_PAIRS = new Set(
   CONFUSABLE_GROUPS.flatMap((group) =>
     Array.from(group).flatMap((first) => Array.from(group, (second) => first + second)),

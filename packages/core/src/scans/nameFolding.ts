@@ -7,6 +7,7 @@ const LOOKALIKES_BY_CHARACTER: Record<string, string> = {
   d: 'đðᗪ',
   e: 'еεєσ€',
   h: 'нηħᕼ',
+  j: ']',
   k: 'кκ',
   l: '1iіıιł|!ᒪ',
   m: 'мμᗰ',

@@ -44,7 +44,10 @@ export const ScanRowSchema = v.object({
   tag: v.nullable(v.string()),
   /** Null when the value is unreadable. */
   value: v.nullable(AmountSchema),
-  /** The power basis of a `participants` row or the category of a `resultsMail` MVP. Null when absent or unreadable. */
+  /**
+   * The power basis of a `participants` row, the category of a `resultsMail` MVP, or the selected tab of a Canyon
+   * board, which can differ from the requested kind. Null when absent or unreadable.
+   */
   label: v.nullable(ScanLabelSchema),
   /** Covers the value and the legibility of the row. `matchScanRows` lowers it to cover the match too. */
   confidence: ConfidenceSchema,

@@ -7,8 +7,8 @@ import type { ProbedLine } from '../values/readAmount.ts';
 export interface ListRow {
   readonly nameBox: Box;
   readonly valueLine: ProbedLine;
-  /** The text that names the value, where the screen has one. */
-  readonly caption?: string;
+  /** The caption, when the value wraps to a line of its own. */
+  readonly captionLine?: ProbedLine;
   /** The line below the name in a ranking, which is the alliance on the VS screen. */
   readonly detailBox?: Box;
 }

@@ -4,7 +4,7 @@ import type { OcrEngine } from '../ocr/OcrEngine.ts';
 import type { Rendering } from '../ocr/renderLine.ts';
 import { getCenterY, getHeight, getQuantile, getWidth, uniteBoxes, type Box } from '../pixels/box.ts';
 import { extractInk } from '../pixels/ink.ts';
-import type { Page } from '../pixels/page.ts';
+import { findLinesInRegion, type Page } from '../pixels/page.ts';
 import { getSurroundingColor } from '../pixels/rgbImage.ts';
 import type { ListRow } from './listRow.ts';
 
@@ -18,17 +18,26 @@ const RENDERING: Rendering = { padding: 0.25, aspect: 1, gamma: 1.5, isRaw: true
 const MAX_GRID_OFFSET = 0.08;
 const MIN_GREEN_DOMINANCE = 35;
 
-function findPositionBox({ lines, textHeight }: Page, { nameBox, valueLine }: ListRow): Box | undefined {
+function findPositionBox(page: Page, { nameBox, valueLine }: ListRow): Box | undefined {
+  const { textHeight } = page;
   const centerY = getCenterY(uniteBoxes(nameBox, valueLine.box));
+  // Positions are printed larger than the other text.
+  const lines = findLinesInRegion(
+    { ...page, textHeight: textHeight * 1.3 },
+    {
+      left: nameBox.left - textHeight * 13,
+      top: centerY - textHeight * 2.5,
+      right: nameBox.left,
+      bottom: centerY + textHeight * 2.5,
+    },
+  );
   const candidates = lines.filter(
     (line) =>
-      line.right < nameBox.left - textHeight * 3 &&
-      line.right > nameBox.left - textHeight * 11 &&
+      line.right < nameBox.left - textHeight * 4 &&
       getHeight(line) >= textHeight * 0.8 &&
-      getWidth(line) >= textHeight * 0.4 &&
-      Math.abs(getCenterY(line) - centerY) <= textHeight * 1.2,
+      Math.abs(getCenterY(line) - centerY) <= textHeight * 1.3,
   );
-  return maxBy(candidates, 'right');
+  return maxBy(candidates, (line) => Math.min(getWidth(line), getHeight(line)));
 }
 
 async function readPrintedPosition(engine: OcrEngine, page: Page, row: ListRow): Promise<number | null> {

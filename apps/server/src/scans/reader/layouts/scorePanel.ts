@@ -1,25 +1,18 @@
+import type { ScanOutcome } from '@alliance/core/scans/reading';
 import type { OcrEngine } from '../ocr/OcrEngine.ts';
-import { getCenterY, getHeight, getWidth, uniteBoxes, type Box } from '../pixels/box.ts';
-import type { Page } from '../pixels/page.ts';
+import { getCenterY, getHeight, getWidth, uniteBoxes } from '../pixels/box.ts';
+import { toBoundingBox, type Page } from '../pixels/page.ts';
 import { getSurroundingColor } from '../pixels/rgbImage.ts';
-import type { AmountReading } from '../values/amountVotes.ts';
+import { VALUE_CONFIDENCES } from '../values/amountVotes.ts';
 import { probeLine, readAmount, type AmountField, type ProbedLine } from '../values/readAmount.ts';
 import { isNumeral } from './listRow.ts';
-
-export interface ScorePanel {
-  readonly ownScore: AmountReading;
-  readonly opponentScore: AmountReading;
-  readonly box: Box;
-}
 
 const SCORE_FIELD: AmountField = { style: 'outlined', hasCaption: false, notations: ['grouped', 'plain'] };
 const MIN_HUE_DIFFERENCE = 70;
 
 /** Finds the two scores of a results mail: a number on blue (own) level with a number on red (opponent). */
-export async function readScorePanel(
-  engine: OcrEngine,
-  { image, lines, textHeight }: Page,
-): Promise<ScorePanel | undefined> {
+export async function readOutcome(engine: OcrEngine, page: Page): Promise<ScanOutcome | null> {
+  const { image, lines, textHeight } = page;
   async function listNumerals(side: 'blue' | 'red'): Promise<ProbedLine[]> {
     const sideLines = lines.filter((line) => {
       if (getHeight(line) < textHeight * 0.7 || getWidth(line) > getHeight(line) * 9) return false;
@@ -37,12 +30,23 @@ export async function readScorePanel(
       .map((opponent) => ({ own, opponent })),
   );
   // Warzone numbers and attendance whose `#` or `/` was misread have no group separator.
-  const groupedPair = pairs.find(({ own, opponent }) => /\d[.,]\d{3}/.test(`${own.text} ${opponent.text}`));
+  const groupedPair = pairs.find((candidate) => /\d[.,]\d{3}/.test(`${candidate.own.text} ${candidate.opponent.text}`));
   const pair = groupedPair ?? pairs.at(-1);
-  if (pair === undefined) return undefined;
-  const [ownScore, opponentScore] = await Promise.all([
+  if (pair === undefined) return null;
+
+  const [own, opponent] = await Promise.all([
     readAmount(engine, image, pair.own, SCORE_FIELD),
     readAmount(engine, image, pair.opponent, SCORE_FIELD),
   ]);
-  return { ownScore, opponentScore, box: uniteBoxes(pair.own.box, pair.opponent.box) };
+  const [ownScore] = own.candidates;
+  const [opponentScore] = opponent.candidates;
+  if (ownScore === undefined || opponentScore === undefined) return null;
+  const result = ownScore > opponentScore ? 'win' : 'loss';
+  return {
+    result: ownScore === opponentScore ? null : result,
+    ownScore,
+    opponentScore,
+    confidence: Math.min(own.confidence, opponent.confidence, groupedPair ? 1 : VALUE_CONFIDENCES.doubtful),
+    box: toBoundingBox(page, uniteBoxes(pair.own.box, pair.opponent.box)),
+  };
 }

@@ -9,6 +9,8 @@ export interface Screen {
   /** Rows have positions and descending values. */
   readonly isRanked: boolean;
   readonly hasPinnedRow: boolean;
+  /** The four boards of a Canyon mail differ only in the selected tab. */
+  readonly hasTabs?: boolean;
   /** Where a card shows the alliance tag. `name` is always before the name, `optional` is there for most players. */
   readonly tagLocation: 'none' | 'name' | 'optional' | 'detail';
 }
@@ -20,6 +22,7 @@ const MAIL_BOARD: Screen = {
   field: PLAIN_FIELD,
   isRanked: true,
   hasPinnedRow: false,
+  hasTabs: true,
   tagLocation: 'name',
 };
 
@@ -51,6 +54,7 @@ export const SCREENS_BY_KIND: Record<ScanKind, Screen> = {
     ...MAIL_BOARD,
     field: { style: 'outlined', hasCaption: true, notations: ['abbreviated'], decimalCount: 2 },
     hasPinnedRow: true,
+    hasTabs: false,
   },
   power: RANKING,
   donations: RANKING,

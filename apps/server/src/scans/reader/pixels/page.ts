@@ -1,3 +1,4 @@
+import type { BoundingBox } from '@alliance/core/scans/reading';
 import clamp from 'lodash/clamp.js';
 import sortBy from 'lodash/sortBy.js';
 import {
@@ -110,4 +111,15 @@ export function findLinesInRegion({ image, foreground, textHeight }: Page, regio
     right: line.right + left,
     bottom: line.bottom + top,
   }));
+}
+
+/** Adds a margin to `box` and converts it to pixels of the upload. */
+export function toBoundingBox({ image, textHeight }: Page, box: Box): BoundingBox {
+  const { left, top, right, bottom } = expandBox(image, box, textHeight * 0.6, textHeight * 0.6);
+  return {
+    left: Math.floor(left / image.scale),
+    top: Math.floor(top / image.scale),
+    width: Math.floor((right - left - 1) / image.scale),
+    height: Math.floor((bottom - top - 1) / image.scale),
+  };
 }

@@ -12,42 +12,50 @@ export interface RgbImage {
 
 export type Color = readonly [red: number, green: number, blue: number];
 
-export interface DecodedImage {
-  /** The image at the size at which its layout is analysed. */
-  readonly image: RgbImage;
-  readonly originalWidth: number;
-  readonly originalHeight: number;
+/** After the EXIF orientation is applied. */
+export interface ImageSize {
+  readonly width: number;
+  readonly height: number;
 }
 
-const MAX_INPUT_PIXEL_COUNT = 50_000_000;
-const MAX_PIXEL_COUNT = 3_000_000;
+const SHARP_OPTIONS = { autoOrient: true, limitInputPixels: 50_000_000 };
+const MAX_INITIAL_PIXEL_COUNT = 2_500_000;
+const MAX_PIXEL_COUNT = 5_000_000;
 /** The game scales its text with the shorter side of the screen. These bounds keep text 12 to 40 pixels high. */
-const MIN_SHORT_SIDE = 720;
+const MIN_WIDTH = 720;
 const MAX_SHORT_SIDE = 1080;
-/** A narrow strip is a crop of a larger screen, so its short side says nothing about its text. */
-const MAX_UPSCALED_LONG_SIDE = 1700;
+/** A narrow strip is a crop of a larger screen, so its width says nothing about its text. */
+const MAX_UPSCALED_HEIGHT = 1700;
 
-function getWorkingScale(width: number, height: number): number {
-  const shortSide = Math.min(width, height);
-  const upscale = Math.max(1, Math.min(MIN_SHORT_SIDE / width, MAX_UPSCALED_LONG_SIDE / Math.max(width, height)));
-  return Math.min(upscale, MAX_SHORT_SIDE / shortSide, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
+export async function getImageSize(encodedImage: Uint8Array): Promise<ImageSize> {
+  return (await sharp(encodedImage, SHARP_OPTIONS).metadata()).autoOrient;
 }
 
-export async function decodeImage(encodedImage: Uint8Array): Promise<DecodedImage> {
-  const pipeline = sharp(encodedImage, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXEL_COUNT });
-  const { width, height } = (await pipeline.metadata()).autoOrient;
-  const scale = getWorkingScale(width, height);
-  const { data, info } = await pipeline
+export function getMaxScale({ width, height }: ImageSize): number {
+  return Math.sqrt(MAX_PIXEL_COUNT / (width * height));
+}
+
+export function getInitialScale({ width, height }: ImageSize): number {
+  const upscale = Math.max(1, Math.min(MIN_WIDTH / width, MAX_UPSCALED_HEIGHT / height));
+  return Math.min(
+    upscale,
+    MAX_SHORT_SIDE / Math.min(width, height),
+    Math.sqrt(MAX_INITIAL_PIXEL_COUNT / (width * height)),
+  );
+}
+
+export async function decodeImage(
+  encodedImage: Uint8Array,
+  { width, height }: ImageSize,
+  scale: number,
+): Promise<RgbImage> {
+  const { data, info } = await sharp(encodedImage, SHARP_OPTIONS)
     .flatten({ background: 'black' })
     .resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'fill' })
     .toColourspace('srgb')
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true });
-  return {
-    image: { data, width: info.width, height: info.height, scale },
-    originalWidth: width,
-    originalHeight: height,
-  };
+  return { data, width: info.width, height: info.height, scale };
 }
 
 export function getLuma(red: number, green: number, blue: number): number {

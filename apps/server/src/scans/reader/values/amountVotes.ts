@@ -45,7 +45,10 @@ function parseAbbreviated(text: string, { decimalCount = 1 }: AmountFormat): Amo
   if (integerPart === undefined) return undefined;
   if (fraction === undefined) {
     const restoredNumeral = `${integerPart.slice(0, -decimalCount)}.${integerPart.slice(-decimalCount)}`;
-    return createVote(restoredNumeral + suffix, WEIGHTS.malformed);
+    return createVote(
+      restoredNumeral + suffix,
+      integerPart.length > decimalCount + 1 ? WEIGHTS.unexpected : WEIGHTS.malformed,
+    );
   }
   if (integerPart.length > 3) return undefined;
   const weight = fraction.length === decimalCount ? WEIGHTS.expected : WEIGHTS.unexpected;
@@ -74,6 +77,10 @@ export function parseAmountVote(text: string, format: AmountFormat): AmountVote 
   return abbreviatedVote ?? parseInteger(trimmedText, format);
 }
 
+export function markDoubtful({ candidates, confidence }: AmountReading): AmountReading {
+  return { candidates, confidence: Math.min(confidence, VALUE_CONFIDENCES.doubtful) };
+}
+
 /** Confident when one value has a weight of `minWeight`, and more and a clear majority if any vote disagrees. */
 export function tallyVotes(votes: readonly AmountVote[], minWeight: number): AmountReading {
   const totals = Object.values(groupBy(votes, 'value')).map((group) => ({
@@ -84,7 +91,10 @@ export function tallyVotes(votes: readonly AmountVote[], minWeight: number): Amo
   if (winner === undefined) return { candidates: [], confidence: VALUE_CONFIDENCES.unreadable };
 
   const candidates = [winner, ...others].map(({ value }) => value);
+  // A format error that every rendering repeats, such as a lost decimal point, can hide a lost digit.
+  const isWellFormed = votes.some(({ value, weight }) => value === winner.value && weight === WEIGHTS.expected);
   const opposingWeight = sumBy(others, 'weight');
-  if (winner.weight < minWeight + 2 * opposingWeight) return { candidates, confidence: VALUE_CONFIDENCES.doubtful };
+  if (!isWellFormed || winner.weight < minWeight + 2 * opposingWeight)
+    return { candidates, confidence: VALUE_CONFIDENCES.doubtful };
   return { candidates, confidence: VALUE_CONFIDENCES[opposingWeight === 0 ? 'unanimous' : 'majority'] };
 }

@@ -1,4 +1,4 @@
-import { VALUE_CONFIDENCES, type AmountReading } from './amountVotes.ts';
+import { markDoubtful, type AmountReading } from './amountVotes.ts';
 
 /** Returns, for each of `values`, the length of the longest chain that ends there and satisfies `canFollow`. */
 function getChainLengths(values: readonly number[], canFollow: (previous: number, next: number) => boolean): number[] {
@@ -38,9 +38,6 @@ export function checkDescendingOrder(amounts: readonly AmountReading[]): AmountR
     const max = values.findLast((_, other) => other < index && orderedFlags[other]) ?? Infinity;
     const min = values.find((_, other) => other > index && orderedFlags[other]) ?? 0;
     const fittingCandidates = amount.candidates.filter((candidate) => candidate >= min && candidate <= max);
-    return {
-      candidates: fittingCandidates.length > 0 ? fittingCandidates : amount.candidates,
-      confidence: Math.min(amount.confidence, VALUE_CONFIDENCES.doubtful),
-    };
+    return markDoubtful(fittingCandidates.length > 0 ? { ...amount, candidates: fittingCandidates } : amount);
   });
 }

@@ -7,9 +7,9 @@ import { extractInk, type TextStyle } from '../pixels/ink.ts';
 import { cropLastWord } from '../pixels/inkSegments.ts';
 import type { RgbImage } from '../pixels/rgbImage.ts';
 import {
+  markDoubtful,
   parseAmountVote,
   tallyVotes,
-  VALUE_CONFIDENCES,
   type AmountFormat,
   type AmountReading,
   type AmountVote,
@@ -42,16 +42,28 @@ const BARE_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
   { padding: 0.2, aspect: 0.95, gamma: 1, isDigitsOnly: true },
 ];
 
-/** Captioned values are smaller and lighter. Alternating whole lines with the last word checks where the value starts. */
-const CAPTIONED_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
-  { padding: 0.2, aspect: 1, gamma: 1.2 },
+/** Alternating whole lines with the last word checks where the value starts. */
+const OUTLINED_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
+  { padding: 0.2, aspect: 1.1, gamma: 1.2 },
   { padding: 0.1, aspect: 1.2, gamma: 1.6, isRaw: true, isDigitsOnly: true },
   { padding: 0.25, aspect: 1.2, gamma: 1, isDigitsOnly: true },
-  { padding: 0.12, aspect: 1.15, gamma: 1, isRaw: true },
+  { padding: 0.12, aspect: 1.25, gamma: 2, isRaw: true },
   { padding: 0.1, aspect: 0.95, gamma: 1, isDigitsOnly: true },
-  { padding: 0.3, aspect: 1.25, gamma: 1.5 },
+  { padding: 0.3, aspect: 1.35, gamma: 1.5 },
   { padding: 0.25, aspect: 1.35, gamma: 2.2, isRaw: true, isDigitsOnly: true },
+  { padding: 0.1, aspect: 1.5, gamma: 3, isDigitsOnly: true },
+];
+
+/** A participant's power is in a small, light font, which must not be thinned. */
+export const CAPTION_RENDERINGS: readonly [Rendering, ...Rendering[]] = [
+  { padding: 0.2, aspect: 1, gamma: 1 },
+  { padding: 0.12, aspect: 1.15, gamma: 1, isRaw: true },
   { padding: 0.15, aspect: 0.9, gamma: 0.8 },
+  { padding: 0.3, aspect: 1.25, gamma: 1.2 },
+  { padding: 0.25, aspect: 1.1, gamma: 0.7, isRaw: true },
+  { padding: 0.35, aspect: 1, gamma: 0.85 },
+  { padding: 0.1, aspect: 1.3, gamma: 0.7 },
+  { padding: 0.3, aspect: 1.4, gamma: 1, isRaw: true },
 ];
 
 /** In pixels of the upload. Below it, all renderings tend to make the same error. */
@@ -59,7 +71,8 @@ const MIN_RELIABLE_TEXT_HEIGHT = 7;
 const MIN_LARGE_TEXT_HEIGHT = 10;
 
 function getAttempts({ hasCaption, style }: AmountField): readonly [Attempt, ...Attempt[]] {
-  return hasCaption || style === 'outlined' ? CAPTIONED_ATTEMPTS : BARE_ATTEMPTS;
+  if (style === 'outlined') return OUTLINED_ATTEMPTS;
+  return hasCaption ? CAPTION_RENDERINGS : BARE_ATTEMPTS;
 }
 
 export async function probeLine(engine: OcrEngine, image: RgbImage, box: Box, field: AmountField): Promise<ProbedLine> {
@@ -92,7 +105,6 @@ export async function readAmount(
     if (vote !== undefined) votes.push(vote);
     if (tallyVotes(votes, minWeight).confidence >= CONFIDENCE_THRESHOLD) break;
   }
-  const { candidates, confidence } = tallyVotes(votes, minWeight);
-  const maxConfidence = uploadedHeight < MIN_RELIABLE_TEXT_HEIGHT ? VALUE_CONFIDENCES.doubtful : 1;
-  return { candidates, confidence: Math.min(confidence, maxConfidence) };
+  const amount = tallyVotes(votes, minWeight);
+  return uploadedHeight < MIN_RELIABLE_TEXT_HEIGHT ? markDoubtful(amount) : amount;
 }
