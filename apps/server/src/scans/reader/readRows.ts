@@ -23,7 +23,7 @@ const UNRANKED: RowPosition = { position: null, isPinned: false };
 
 async function readCells(engine: OcrEngine, page: Page, screen: Screen, roster: ScanRoster): Promise<ReadRow[]> {
   const findRows = screen.layout === 'ranking' ? findRankingRows : findStackedRows;
-  const rows = selectCardRows(page, await findRows(engine, page, screen.field));
+  const rows = selectCardRows(page, await findRows(engine, page, screen.field), screen);
   const nameBoxes = rows.map(({ nameBox }) => nameBox);
   const [names, rowsWithAmounts] = await Promise.all([
     readNames(engine, page.image, nameBoxes, roster),
@@ -31,14 +31,14 @@ async function readCells(engine: OcrEngine, page: Page, screen: Screen, roster: 
       rows.map(async (row) => ({ ...row, amount: await readAmount(engine, page.image, row.valueLine, screen.field) })),
     ),
   ]);
-  const readRows = rowsWithAmounts.map((row, index) => ({
+  const completeRows = rowsWithAmounts.map((row, index) => ({
     ...row,
     name: '',
     alternativeNames: [],
     tag: null,
     ...names[index],
   }));
-  return readRows.filter((row) => belongsToScreen(row, readRows, screen, page.textHeight));
+  return completeRows.filter((row) => belongsToScreen(row, completeRows, screen, page.textHeight));
 }
 
 /** Lowers the confidence of the values that contradict their own size or the other `rows`. */

@@ -1,5 +1,5 @@
 import type { ScannedName } from '@alliance/core/scans/nameMatcher';
-import { getCenterY, getMedian, type Box } from '../pixels/box.ts';
+import { getCenterY, getMedian, getVerticalOverlap, type Box } from '../pixels/box.ts';
 import type { Page } from '../pixels/page.ts';
 import { expandBox } from '../pixels/rgbImage.ts';
 import type { ListRow } from './listRow.ts';
@@ -31,7 +31,7 @@ function hasAvatar({ image, foreground, textHeight }: Page, { nameBox }: ListRow
 }
 
 /** Drops the `rows` that are only text with a number, as in a tooltip, a battle report or artwork. */
-export function selectCardRows(page: Page, rows: readonly ListRow[]): ListRow[] {
+export function selectCardRows(page: Page, rows: readonly ListRow[], screen: Screen): ListRow[] {
   const { textHeight } = page;
   return rows.filter((row) => {
     const column = rows.filter(({ nameBox }) => Math.abs(nameBox.left - row.nameBox.left) <= textHeight * 1.5);
@@ -39,7 +39,10 @@ export function selectCardRows(page: Page, rows: readonly ListRow[]): ListRow[] 
     const pitches = centers.slice(1).map((center, index) => center - (centers[index] ?? 0));
     if (pitches.length > 0 && getMedian(pitches) < textHeight * MIN_CARD_PITCH) return false;
     // The officer can crop the avatars away.
-    return column.length >= 3 || column.some((other) => hasAvatar(page, other));
+    if (column.length >= 3) return true;
+    // A battle report shows its two players side by side.
+    if (rows.some((other) => other !== row && getVerticalOverlap(other.nameBox, row.nameBox) > 0)) return false;
+    return screen.tagLocation === 'name' || column.some((other) => hasAvatar(page, other));
   });
 }
 

@@ -16,7 +16,7 @@ import { probeLine, type AmountField, type ProbedLine } from '../values/readAmou
 import { findPowerLabel } from './captions.ts';
 import { getDigitCount, isNumeral, MAX_CANDIDATE_COUNT, type ListRow } from './listRow.ts';
 
-const DATE_OR_TIME_PATTERN = /\d{4}-\d|\d\d:\d\d|\d\/\d/;
+const DATE_OR_TIME_PATTERN = /\d{4}-\d|\b\d\d:\d\d\b(?![.,]\d)|\d\/\d/;
 /** Levels, counters and attack counts are smaller. */
 const MIN_CAPTIONED_VALUE = 10_000;
 /** The difference between colour channels. Mail cards are beige, and the score panel above them is blue and red. */
@@ -75,6 +75,13 @@ function findWrappedValue(page: Page, { box, text }: ProbedLine): Box | undefine
   );
 }
 
+function hasSimilarSize(first: Box, second: Box): boolean {
+  return (
+    Math.abs(getWidth(first) / getWidth(second) - 1) <= 0.1 &&
+    Math.abs(getHeight(first) / getHeight(second) - 1) <= 0.25
+  );
+}
+
 /** Returns the lines that hold a value, and the badly read lines in a column of such lines. */
 function selectValueLines(lines: readonly ProbedLine[], page: Page, field: AmountField): ProbedLine[] {
   const certainBoxes = lines.filter((line) => holdsValue(line, field)).map(({ box }) => box);
@@ -84,7 +91,8 @@ function selectValueLines(lines: readonly ProbedLine[], page: Page, field: Amoun
       (other) => findLineAbove(other, page) === box || findLineAbove(box, page) === other,
     );
     const isAligned = certainBoxes.some(({ left }) => Math.abs(left - box.left) <= page.textHeight * 0.5);
-    return isAligned && !isOfKnownCard && !DATE_OR_TIME_PATTERN.test(text) && /\d|M$/.test(text);
+    const hasValueSize = certainBoxes.some((other) => hasSimilarSize(box, other));
+    return isAligned && !isOfKnownCard && !DATE_OR_TIME_PATTERN.test(text) && (hasValueSize || /\d/.test(text));
   });
 }
 
@@ -93,7 +101,8 @@ function listLinesAbove(line: Box, page: Page, probedLines: readonly ProbedLine[
   const lineAbove = findLineAbove(line, page);
   if (lineAbove === undefined) return [];
   const isStatistic =
-    field.style === 'outlined' && probedLines.some(({ box, text }) => box === lineAbove && /\w{3}: ?\d/.test(text));
+    field.style === 'outlined' &&
+    probedLines.some(({ box, text }) => box === lineAbove && /[a-z]{3}\W{1,2}\d/i.test(text));
   return isStatistic ? [lineAbove, ...listLinesAbove(lineAbove, page, probedLines, field)] : [lineAbove];
 }
 

@@ -1,5 +1,6 @@
 import { cropPlane, type Plane } from '../pixels/components.ts';
-import { resizePlane } from '../pixels/ink.ts';
+import { resizePlane, sharpenInk } from '../pixels/ink.ts';
+import { widenGaps } from '../pixels/inkSegments.ts';
 
 /** Tesseract's errors differ between renderings of the same ink, so agreement between them is evidence. */
 export interface Rendering {
@@ -11,6 +12,10 @@ export interface Rendering {
   readonly gamma: number;
   /** Skips Tesseract's own search for the baseline. */
   readonly isRaw?: boolean;
+  /** The radius of an unsharp mask in pixels of the ink. It reopens the counters of blurred digits. */
+  readonly sharpening?: number;
+  /** The blank columns added between glyphs, in pixels of the ink. They keep a decimal point from being skipped. */
+  readonly spacing?: number;
 }
 
 /** The input height of Tesseract's LSTM models is 36 or 48 pixels. */
@@ -31,8 +36,10 @@ function trimRows(ink: Plane): Plane {
 }
 
 /** Returns `ink` as black text on white in a PGM file. */
-export async function renderLine(ink: Plane, { padding, aspect, gamma }: Rendering): Promise<Buffer> {
-  const trimmedInk = trimRows(ink);
+export async function renderLine(ink: Plane, rendering: Rendering): Promise<Buffer> {
+  const { padding, aspect, gamma, sharpening, spacing } = rendering;
+  const sharpenedInk = sharpening === undefined ? ink : await sharpenInk(ink, sharpening);
+  const trimmedInk = trimRows(spacing === undefined ? sharpenedInk : widenGaps(sharpenedInk, spacing));
   const textHeight = Math.round(LINE_HEIGHT / (1 + 2 * padding));
   const textWidth = Math.min(MAX_LINE_WIDTH, (trimmedInk.width / trimmedInk.height) * textHeight * aspect);
   const lumasByInk = Uint8Array.from({ length: 256 }, (_, value) => 255 - 255 * (value / 255) ** gamma);

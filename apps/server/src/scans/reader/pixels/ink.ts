@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp.js';
 import sharp from 'sharp';
-import { getHeight, getWidth, type Box } from './box.ts';
-import { labelComponents, type Plane } from './components.ts';
+import { getHeight, getMedian, getWidth, type Box } from './box.ts';
+import { labelComponents, type Component, type Plane } from './components.ts';
 import { expandBox, getLuma, getPixelLuma, getSurroundingColor, type RgbImage } from './rgbImage.ts';
 
 /** `solid` is dark text on a card. `outlined` is white text with a black outline. */
@@ -12,6 +13,9 @@ const MARGIN_RATIO = 0.16;
 /** The luma by which a fill must exceed the lightest gap in its outline. */
 const MIN_FILL_DEPTH = 10;
 const MIN_RELATIVE_PEAK_DEPTH = 0.36;
+/** In pixels at `INK_TEXT_HEIGHT`. */
+const MIN_STROKE_AREA = 60;
+const MIN_STROKE_WIDTH = 3.5;
 
 export async function resizePlane(plane: Plane, width: number, height: number): Promise<Plane> {
   const { data, info } = await sharp(plane.data, { raw: { width: plane.width, height: plane.height, channels: 1 } })
@@ -20,6 +24,15 @@ export async function resizePlane(plane: Plane, width: number, height: number): 
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
+}
+
+export async function sharpenInk(ink: Plane, radius: number): Promise<Plane> {
+  const blurredData = await sharp(ink.data, { raw: { width: ink.width, height: ink.height, channels: 1 } })
+    .blur(radius)
+    .toColourspace('b-w')
+    .raw()
+    .toBuffer();
+  return { ...ink, data: ink.data.map((value, index) => clamp(2 * value - (blurredData[index] ?? 0), 0, 255)) };
 }
 
 function cropLuma(image: RgbImage, box: Box): Plane {
@@ -69,6 +82,16 @@ function reconstructFromBorder({ data, width, height }: Plane): Uint8Array {
   return levels;
 }
 
+/** Background that is enclosed between two outlines looks like fill. Of such small regions, only a point is text. */
+function dropSpecks(regions: readonly Component[]): Component[] {
+  const isStroke = (region: Component): boolean =>
+    region.area >= MIN_STROKE_AREA && region.area >= getHeight(region) * MIN_STROKE_WIDTH;
+  const baseline = getMedian(regions.filter(isStroke).map(({ bottom }) => bottom));
+  const isPoint = (region: Component): boolean =>
+    Math.abs(region.bottom - baseline - 1) <= 4 && getHeight(region) <= INK_TEXT_HEIGHT / 3;
+  return regions.filter((region) => isStroke(region) || isPoint(region));
+}
+
 function separateFill(luma: Plane): Uint8Array {
   const levels = reconstructFromBorder(luma);
   const depths = luma.data.map((value, index) => value - (levels[index] ?? 0));
@@ -82,7 +105,10 @@ function separateFill(luma: Plane): Uint8Array {
   }
   // Ringing around the outline also forms enclosed regions, but shallow ones.
   const minPeakDepth = Math.max(MIN_FILL_DEPTH, getLumaQuantile(depths, 0.97) * MIN_RELATIVE_PEAK_DEPTH);
-  const isFill = (index: number): boolean => (peakDepths[labels[index] ?? 0] ?? 0) >= minPeakDepth;
+  const deepRegions = components.filter((_, index) => (peakDepths[index + 1] ?? 0) >= minPeakDepth);
+  const glyphs = new Set(dropSpecks(deepRegions));
+  const isGlyphLabel = [false, ...components.map((component) => glyphs.has(component))];
+  const isFill = (index: number): boolean => isGlyphLabel[labels[index] ?? 0] ?? false;
   const fillLumas = luma.data.filter((_, index) => isFill(index));
   const ink = stretchContrast(luma.data, getLumaQuantile(luma.data, 0.1), getLumaQuantile(fillLumas, 0.9));
   return ink.map((value, index) => (isFill(index) ? value : 0));

@@ -32,6 +32,21 @@ export function cropColumns(ink: Plane, left: number, right = ink.width): Plane 
   return cropPlane(ink, { left: Math.round(left), top: 0, right: Math.round(right), bottom: ink.height });
 }
 
+/** Inserts `spacing` blank columns into every gap between two glyphs. */
+export function widenGaps(ink: Plane, spacing: number): Plane {
+  const gaps = listColumnRanges(ink.width, (x) => listInkRows(ink, x).length === 0);
+  const cuts = [0, ...gaps.map(({ left, right }) => (left + right) >> 1), ink.width];
+  const width = ink.width + gaps.length * spacing;
+  const data = new Uint8Array(width * ink.height);
+  for (const [index, left] of cuts.slice(0, -1).entries()) {
+    const right = cuts[index + 1] ?? left;
+    for (let y = 0; y < ink.height; y++) {
+      data.set(ink.data.subarray(y * ink.width + left, y * ink.width + right), y * width + left + index * spacing);
+    }
+  }
+  return { data, width, height: ink.height };
+}
+
 /** Returns the number at the end of `Caption: 12.3M`, or all of `ink` when it has no space at a plausible column. */
 export function cropLastWord(ink: Plane): Plane {
   const gaps = listColumnRanges(ink.width, (x) => listInkRows(ink, x).length < 2).filter(({ left, right }) => {

@@ -29,6 +29,7 @@ const WEIGHTS = { expected: 1, unexpected: 0.5, malformed: 0.2 } as const;
 const ABBREVIATED_PATTERN = /(?<![\d.,])(\d{1,5})(?:[.,] ?(\d{1,2}))? ?([KMGB])$/i;
 /** OCR reads a final G as 6 and a final B as 8. */
 const MISREAD_SUFFIX_PATTERN = /(?<![\d.,])(\d{1,3}[.,]\d\d)[68]$/;
+const MISREAD_POINT_PATTERN = /(?<=(?:^|\s)\d{1,3}):(?=\d{1,2}[KMGB]$)/;
 const INTEGER_PATTERN = /\d(?:[\d.,]|(?<=[.,]) | (?=\d{3}\b))*$/;
 const GROUPED_PATTERN = /^(?:[1-9]\d{0,2}(?:(?:[.,] ?| )\d{3})+|\d{1,4})$/;
 
@@ -72,7 +73,7 @@ function parseInteger(text: string, { notations }: AmountFormat): AmountVote | u
 
 /** Parses the number at the end of the OCR result `text`, and weighs it by how well it fits `format`. */
 export function parseAmountVote(text: string, format: AmountFormat): AmountVote | undefined {
-  const trimmedText = text.replace(/[^\p{L}\p{N}]+$/u, '');
+  const trimmedText = text.replace(/[\s.,:;'‘’"”_|-]+$/, '').replace(MISREAD_POINT_PATTERN, '.');
   const abbreviatedVote = format.notations.includes('abbreviated') ? parseAbbreviated(trimmedText, format) : undefined;
   return abbreviatedVote ?? parseInteger(trimmedText, format);
 }
