@@ -2,6 +2,7 @@ import { authText } from '../features/auth/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { shellText } from '../features/shell/text.ts';
+import { statsText } from '../features/stats/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { commandText } from './commandText.ts';
 import { commonText, timeText } from './commonText.ts';
@@ -16,6 +17,7 @@ export const translation = {
   pro: proText,
   refusals: refusalText,
   shell: shellText,
+  stats: statsText,
   storms: stormsText,
   time: timeText,
   validation: validationText,
