@@ -1,5 +1,7 @@
 import type { DemoContext } from './demoContext.ts';
+import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
+import { seedExercises } from './seedExercises.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedStorms } from './seedStorms.ts';
 
@@ -8,5 +10,7 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   // Members come first, since every other record refers to them.
   seedMembers,
   seedStorms,
+  seedAttendance,
+  seedExercises,
   seedContributions,
 ];

@@ -40,6 +40,11 @@ export const refusalText = {
   nameTaken: 'Another member is already called {{name}}.',
   tooManyJoinRequests: 'This alliance has too many people waiting. Ask an officer to clear the list.',
 
+  // Attendance and Exercise
+  exerciseExists: 'That day already has a record for this boss. Correct that one instead.',
+  noShowNeedsStarter: '{{name}} wasn’t a starter, so can’t be a no-show.',
+  timeOffOverlaps: 'These dates overlap time off that is already entered.',
+
   // Spreadsheets
   sheetEmpty: 'There’s nothing in this sheet.',
   sheetQuoteUnclosed: 'Row {{row}} opens a quotation mark that is never closed.',

@@ -4,6 +4,8 @@ export const validationText = {
   amountNotWhole: 'Use a whole number, or add K, M or G.',
   amountTooLarge: 'That’s more than 12 digits.',
   amountUnreadable: 'Type a number, such as 48,300,000 or 48.3M.',
+  endBeforeStart: 'The last day can’t be before the first.',
+  tooManyDays: 'Enter at most {{limit}} days at a time.',
   emailCodeFormat: 'Enter the 6 digits from the e-mail.',
   emailFormat: 'Enter an e-mail address, such as name@example.com.',
   invalid: 'Check this value.',

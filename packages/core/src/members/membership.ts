@@ -1,4 +1,5 @@
 import { accountLinks } from '../alliance/tables.ts';
+import { deleteMemberTimeOff } from '../attendance/timeOff.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -76,4 +77,5 @@ export async function endMembership(context: WriteContext, member: Member): Prom
   const tenures = member.tenures.map((tenure) => ({ ...tenure, leftAt: tenure.leftAt ?? currentTime }));
   records.put(members, { ...unlinkedMember, status: 'left', tenures });
   await removeMemberFromUpcomingMatches(context, member.id);
+  await deleteMemberTimeOff(records, member.id);
 }

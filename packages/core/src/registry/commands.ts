@@ -1,6 +1,8 @@
 import * as joinCommands from '../alliance/joinCommands.ts';
 import * as profileCommands from '../alliance/profileCommands.ts';
+import * as attendanceCommands from '../attendance/attendanceCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
+import * as exerciseCommands from '../exercises/exerciseCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
@@ -11,7 +13,9 @@ import * as signupCommands from '../storms/signupCommands.ts';
 
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
+  ...Object.values(attendanceCommands),
   ...Object.values(contributionCommands),
+  ...Object.values(exerciseCommands),
   ...Object.values(importCommands),
   ...Object.values(joinCommands),
   ...Object.values(matchCommands),

@@ -38,6 +38,11 @@ export const REFUSAL_CODES = [
   'nameTaken',
   'tooManyJoinRequests',
 
+  // Attendance and Exercise
+  'exerciseExists',
+  'noShowNeedsStarter',
+  'timeOffOverlaps',
+
   // Spreadsheets
   'sheetEmpty',
   'sheetQuoteUnclosed',

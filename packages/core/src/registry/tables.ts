@@ -1,5 +1,7 @@
 import { accountLinks, allianceProfiles, inviteCodes, joinRequests } from '../alliance/tables.ts';
+import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
+import { exercises } from '../exercises/tables.ts';
 import { members, powerSnapshots } from '../members/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
@@ -9,7 +11,9 @@ import { rosterSlots, signups, standingAvailabilities, stormMatches } from '../s
 export const TABLES: readonly Table[] = [
   accountLinks,
   allianceProfiles,
+  attendanceMarks,
   donations,
+  exercises,
   inviteCodes,
   joinRequests,
   members,
@@ -20,6 +24,7 @@ export const TABLES: readonly Table[] = [
   signups,
   standingAvailabilities,
   stormMatches,
+  timeOffPeriods,
   vsRecords,
 ];
 

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { allianceProfiles } from '../alliance/tables.ts';
+import { attendanceMarks } from '../attendance/tables.ts';
 import type { WriteContext } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import type { RecordStore } from '../records/recordStore.ts';
@@ -16,6 +17,7 @@ const MATCH_CHILD_TABLES: readonly { table: Table; field: string }[] = [
   { table: signups, field: 'matchId' },
   { table: rosterSlots, field: 'matchId' },
   { table: scores, field: 'eventId' },
+  { table: attendanceMarks, field: 'matchId' },
 ];
 
 export const MatchScheduleSchema = v.object({

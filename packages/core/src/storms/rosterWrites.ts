@@ -1,3 +1,4 @@
+import { deleteNoShowMark } from '../attendance/attendanceWrites.ts';
 import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { members } from '../members/tables.ts';
 import type { WriteContext } from '../records/command.ts';
@@ -23,6 +24,7 @@ export async function putRosterRole(
   const key = { matchId: match.id, memberId };
   const slot = await records.get(rosterSlots, key);
   if ((slot?.role ?? null) === role) return;
+  await deleteNoShowMark(records, key);
   if (role === null) records.delete(rosterSlots, key);
   else records.put(rosterSlots, { ...key, role, hasWithdrawn: false, week: match.week });
 }
