@@ -32,7 +32,7 @@ async function addRosteredMatch({ leader }: Scenario, memberId: string): Promise
   return matchId;
 }
 
-function addPlayedMatch({ leader }: Scenario): Promise<string> {
+export function addPlayedMatch({ leader }: Scenario): Promise<string> {
   return addMatch(leader, { startsAt: '2027-01-08T20:00:00.000Z' });
 }
 

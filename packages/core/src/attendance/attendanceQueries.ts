@@ -6,7 +6,7 @@ import { rosterSlots, stormMatches, type RosterSlot, type StormMatch } from '../
 import type { Timestamp } from '../time/timestamp.ts';
 import { attendanceMarks, type AttendanceStatus } from './tables.ts';
 
-const RECENT_MATCH_COUNT = 6;
+const RECENT_MATCH_COUNT = 8;
 
 /** A draft roster was never announced, so its starters were not expected to play. */
 export function isConfirmedStarter(match: StormMatch, slot: RosterSlot | undefined): boolean {
@@ -53,7 +53,7 @@ export function getReliability(history: readonly StarterAttendance[]): Reliabili
   return { playedCount, expectedCount, ratio: expectedCount === 0 ? null : playedCount / expectedCount };
 }
 
-/** Returns the reliability over the member's last six unexcused starts before `endTime`. */
+/** Returns the reliability over the member's last eight unexcused starts before `endTime`. */
 export function getRecentReliability(view: RecordView, memberId: string, endTime: Timestamp): Reliability {
   const history = listStarterAttendance(view, memberId).filter(
     ({ match, status }) => match.startsAt < endTime && status !== 'excused',
