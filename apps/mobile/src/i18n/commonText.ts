@@ -43,3 +43,14 @@ export const timeText = {
   dateOf: '{{label}}: date',
   timeOf: '{{label}}: time',
 } as const;
+
+export const timeZonesText = {
+  serverTime: 'Server time',
+  serverTimeDetail: 'The game’s clock, UTC−2',
+  deviceZone: 'This phone’s timezone',
+  suggested: 'Suggested',
+  all: 'All timezones',
+  search: 'Search city or country',
+  noMatch: 'No timezone matches “{{query}}”',
+  noMatchHint: 'Try your country or the nearest large city.',
+} as const;

@@ -1,24 +1,31 @@
+import { allianceText } from '../features/alliance/text.ts';
 import { authText } from '../features/auth/text.ts';
 import { eventsText } from '../features/events/text.ts';
+import { membersText } from '../features/members/text.ts';
 import { proText } from '../features/pro/text.ts';
+import { settingsText } from '../features/settings/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { statsText } from '../features/stats/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { commandText } from './commandText.ts';
-import { commonText, timeText } from './commonText.ts';
+import { commonText, timeText, timeZonesText } from './commonText.ts';
 import { refusalText } from './refusalText.ts';
 import { validationText } from './validationText.ts';
 
 export const translation = {
+  alliance: allianceText,
   auth: authText,
   commands: commandText,
   common: commonText,
   events: eventsText,
+  members: membersText,
   pro: proText,
   refusals: refusalText,
+  settings: settingsText,
   shell: shellText,
   stats: statsText,
   storms: stormsText,
   time: timeText,
+  timeZones: timeZonesText,
   validation: validationText,
 } as const;

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../text/search.ts';
 import { createLineSchema, normalizeLine } from '../text/textSchema.ts';
 
 export const MAX_MEMBER_NAME_LENGTH = 20;
@@ -13,20 +14,11 @@ export function getNameKey(name: string): string {
   return normalizeLine(name).toLowerCase();
 }
 
-/** Ignores case, accents and spaces, and keeps Hangul syllables composed. */
-function getSearchKey(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F\s]/g, '')
-    .normalize('NFC')
-    .toLowerCase();
-}
-
 /** Returns the `candidates` whose name or former name contains `query`. */
 export function searchMembers<TMember extends NamedMember>(candidates: readonly TMember[], query: string): TMember[] {
-  const queryKey = getSearchKey(query);
+  const queryKey = normalizeSearchText(query);
   return candidates.filter(({ name, aliases }) =>
-    [name, ...aliases].some((text) => getSearchKey(text).includes(queryKey)),
+    [name, ...aliases].some((text) => normalizeSearchText(text).includes(queryKey)),
   );
 }
 

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { MemberRoute } from '../../../../features/members/MemberRoute.tsx';
+import { ProfileScreen } from '../../../../features/members/ProfileScreen.tsx';
+
+export default function Route(): ReactElement {
+  return <MemberRoute screen={ProfileScreen} />;
+}

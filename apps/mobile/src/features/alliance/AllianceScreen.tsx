@@ -1,0 +1,16 @@
+import { t } from 'i18next';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { TabHeader } from '../../ui/headers.tsx';
+import { ScreenFrame } from '../../ui/Screen.tsx';
+import { useAlliance } from '../shell/contexts.ts';
+import { AllianceOverview } from './AllianceOverview.tsx';
+
+export const AllianceScreen = observer(function AllianceScreen(): ReactElement {
+  const { profile } = useAlliance();
+  return (
+    <ScreenFrame header={<TabHeader title={t('shell.tabs.alliance')} overline={`[${profile.tag}] ${profile.name}`} />}>
+      <AllianceOverview />
+    </ScreenFrame>
+  );
+});

@@ -1,0 +1,34 @@
+import type { Href } from 'expo-router';
+import { t } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ColorName } from '../../ui/theme.ts';
+
+export interface ToolLink {
+  /** One or two short words. A function, because this module loads before i18next is initialized. */
+  readonly getLabel: () => string;
+  readonly icon: LucideIcon;
+  readonly color: ColorName;
+  readonly href: Href;
+}
+
+/** The tiles that every member sees on the Alliance tab, in display order. */
+export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
+  { getLabel: () => t('settings.title'), icon: CircleUserRound, color: 'textSecondary', href: '/settings' },
+];
+
+/** The tiles that only officers see. */
+export const OFFICER_TOOL_LINKS: readonly ToolLink[] = [
+  { getLabel: () => t('members.add.title'), icon: UserPlus, color: 'train', href: '/members/new' },
+];
+
+export interface AddMemberLink extends ToolLink {
+  readonly getDetail?: () => string;
+  readonly needsPro?: boolean;
+}
+
+/** The ways to fill the member list, offered while the alliance has one member. */
+export const ADD_MEMBER_LINKS: readonly AddMemberLink[] = [
+  { getLabel: () => t('alliance.empty.addByHand'), icon: UserPlus, color: 'train', href: '/members/new' },
+];
