@@ -26,7 +26,7 @@ const NewMemberSchema = v.object({ name: MemberNameSchema, rank: RankSchema });
 export const AddMemberScreen = observer(function AddMemberScreen(): ReactElement {
   const alliance = useAlliance();
   const { showToast } = useServices();
-  const { control, handleSubmit, reset } = useForm({
+  const { control, handleSubmit, reset } = useForm<v.InferInput<typeof NewMemberSchema>>({
     resolver: valibotResolver(NewMemberSchema),
     defaultValues: { name: '', rank: 'R1' },
   });
