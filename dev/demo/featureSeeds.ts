@@ -3,6 +3,7 @@ import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
 import { seedExercises } from './seedExercises.ts';
 import { seedMembers } from './seedMembers.ts';
+import { seedShields } from './seedShields.ts';
 import { seedStorms } from './seedStorms.ts';
 
 /** Run in order, so a function may read the records of those before it. */
@@ -12,5 +13,6 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedStorms,
   seedAttendance,
   seedExercises,
+  seedShields,
   seedContributions,
 ];

@@ -1,5 +1,6 @@
 import { accountLinks } from '../alliance/tables.ts';
 import { deleteMemberTimeOff } from '../attendance/timeOff.ts';
+import { deleteAlertRecords } from '../notifications/deleteAlertRecords.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -65,6 +66,7 @@ export async function requireNotLastLeader(records: RecordStore, member: Member)
 export async function removeAccountLink(records: RecordStore, member: Member): Promise<Member> {
   await requireNotLastLeader(records, member);
   for (const link of await records.listBy(accountLinks, 'memberId', member.id)) records.delete(accountLinks, link);
+  await deleteAlertRecords(records, member.id);
   const unlinkedMember = { ...member, hasAccount: false };
   records.put(members, unlinkedMember);
   return unlinkedMember;

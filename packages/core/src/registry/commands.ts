@@ -6,10 +6,13 @@ import * as exerciseCommands from '../exercises/exerciseCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
+import * as notificationCommands from '../notifications/notificationCommands.ts';
+import * as shieldCommands from '../shields/shieldCommands.ts';
 import * as matchCommands from '../storms/matchCommands.ts';
 import * as resultCommands from '../storms/resultCommands.ts';
 import * as rosterCommands from '../storms/rosterCommands.ts';
 import * as signupCommands from '../storms/signupCommands.ts';
+import * as timerCommands from '../timers/timerCommands.ts';
 
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
@@ -20,11 +23,14 @@ export const COMMANDS = [
   ...Object.values(joinCommands),
   ...Object.values(matchCommands),
   ...Object.values(memberCommands),
+  ...Object.values(notificationCommands),
   ...Object.values(powerCommands),
   ...Object.values(profileCommands),
   ...Object.values(resultCommands),
   ...Object.values(rosterCommands),
+  ...Object.values(shieldCommands),
   ...Object.values(signupCommands),
+  ...Object.values(timerCommands),
 ];
 
 export type RegisteredCommand = (typeof COMMANDS)[number];

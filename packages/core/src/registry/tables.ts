@@ -3,28 +3,37 @@ import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { exercises } from '../exercises/tables.ts';
 import { members, powerSnapshots } from '../members/tables.ts';
+import { mutedCategories } from '../notifications/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
+import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
+import { phaseAlerts, themeCorrections } from '../timers/tables.ts';
 
 /** Every table that commands write. */
 export const TABLES: readonly Table[] = [
   accountLinks,
   allianceProfiles,
   attendanceMarks,
+  busterDayMarks,
   donations,
   exercises,
   inviteCodes,
   joinRequests,
   members,
   minimums,
+  mutedCategories,
+  phaseAlerts,
   powerSnapshots,
   rosterSlots,
   scores,
+  shieldReminders,
+  shields,
   signups,
   standingAvailabilities,
   stormMatches,
   timeOffPeriods,
+  themeCorrections,
   vsRecords,
 ];
 
