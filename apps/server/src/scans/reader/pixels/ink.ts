@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import sharp from 'sharp';
-import { getHeight, getMedian, getWidth, type Box } from './box.ts';
+import { getHeight, getHorizontalOverlap, getMedian, getWidth, type Box } from './box.ts';
 import { labelComponents, type Component, type Plane } from './components.ts';
 import { expandBox, getLuma, getPixelLuma, getSurroundingColor, type RgbImage } from './rgbImage.ts';
 
@@ -82,14 +82,21 @@ function reconstructFromBorder({ data, width, height }: Plane): Uint8Array {
   return levels;
 }
 
-/** Background that is enclosed between two outlines looks like fill. Of such small regions, only a point is text. */
+/** Background that is enclosed between two outlines looks like fill. Of such small regions, only points are text. */
 function dropSpecks(regions: readonly Component[]): Component[] {
   const isStroke = (region: Component): boolean =>
     region.area >= MIN_STROKE_AREA && region.area >= getHeight(region) * MIN_STROKE_WIDTH;
   const baseline = getMedian(regions.filter(isStroke).map(({ bottom }) => bottom));
   const isPoint = (region: Component): boolean =>
     Math.abs(region.bottom - baseline - 1) <= 4 && getHeight(region) <= INK_TEXT_HEIGHT / 3;
-  return regions.filter((region) => isStroke(region) || isPoint(region));
+  const points = regions.filter((region) => !isStroke(region) && isPoint(region));
+  const isPointOrColon = (region: Component): boolean =>
+    points.some(
+      (point) =>
+        getHorizontalOverlap(point, region) >= getWidth(point) / 2 &&
+        Math.abs(point.top - region.top) <= INK_TEXT_HEIGHT / 2,
+    );
+  return regions.filter((region) => isStroke(region) || isPointOrColon(region));
 }
 
 function separateFill(luma: Plane): Uint8Array {

@@ -38,11 +38,16 @@ function createVote(text: string, weight: number): AmountVote | undefined {
   return result.isValid && result.value !== null ? { value: result.value, weight } : undefined;
 }
 
+/** A letter or a symbol directly before the final `numeral` of `text` can be a misread leading digit. */
+function isWholeWord(numeral: string, text: string): boolean {
+  return !/[\p{L}&$%]$/u.test(text.slice(0, -numeral.length));
+}
+
 function parseAbbreviated(text: string, { decimalCount = 1 }: AmountFormat): AmountVote | undefined {
   const [, numeral] = MISREAD_SUFFIX_PATTERN.exec(text) ?? [];
   if (numeral !== undefined && decimalCount === 2) return createVote(`${numeral}G`, WEIGHTS.unexpected);
 
-  const [, integerPart, fraction, suffix] = ABBREVIATED_PATTERN.exec(text) ?? [];
+  const [match = '', integerPart, fraction, suffix] = ABBREVIATED_PATTERN.exec(text) ?? [];
   if (integerPart === undefined) return undefined;
   if (fraction === undefined) {
     const restoredNumeral = `${integerPart.slice(0, -decimalCount)}.${integerPart.slice(-decimalCount)}`;
@@ -53,18 +58,18 @@ function parseAbbreviated(text: string, { decimalCount = 1 }: AmountFormat): Amo
   }
   if (integerPart.length > 3) return undefined;
   const weight = fraction.length === decimalCount ? WEIGHTS.expected : WEIGHTS.unexpected;
-  return createVote(`${integerPart}.${fraction}${suffix}`, weight);
+  return createVote(`${integerPart}.${fraction}${suffix}`, isWholeWord(match, text) ? weight : WEIGHTS.malformed);
 }
 
 function parseInteger(text: string, { notations }: AmountFormat): AmountVote | undefined {
   const [numeral] = INTEGER_PATTERN.exec(text) ?? [];
   if (numeral === undefined) return undefined;
   const digits = numeral.replace(/\D/g, '');
-  // A letter before the numeral can be a misread leading digit.
-  const isWholeWord = !/[\p{L}&]$/u.test(text.slice(0, -numeral.length));
+
   const isPlain = numeral === digits;
   const isGrouped = GROUPED_PATTERN.test(numeral);
-  if (!isWholeWord || /^0./.test(digits) || (!isPlain && !isGrouped)) return createVote(digits, WEIGHTS.malformed);
+  if (!isWholeWord(numeral, text) || /^0./.test(digits) || (!isPlain && !isGrouped))
+    return createVote(digits, WEIGHTS.malformed);
   if ((isPlain && notations.includes('plain')) || (isGrouped && notations.includes('grouped'))) {
     return createVote(digits, WEIGHTS.expected);
   }

@@ -29,42 +29,46 @@ export interface ProbedLine {
 }
 
 interface Attempt extends Rendering {
-  readonly isDigitsOnly?: boolean;
+  readonly isLastWord?: boolean;
 }
 
 /** The game's digits are heavier and wider than Tesseract's training data, so these renderings thin and narrow them. */
 const BARE_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
   { padding: 0.2, aspect: 0.8, gamma: 2.2 },
-  { padding: 0.1, aspect: 1, gamma: 1.5, isRaw: true, isDigitsOnly: true },
-  { padding: 0.35, aspect: 0.75, gamma: 2.2, isDigitsOnly: true },
-  { padding: 0.2, aspect: 1.1, gamma: 2.2, isRaw: true, isDigitsOnly: true },
-  { padding: 0.08, aspect: 0.75, gamma: 2.2, isDigitsOnly: true },
-  { padding: 0.2, aspect: 0.95, gamma: 1, isDigitsOnly: true },
+  { padding: 0.1, aspect: 1, gamma: 1.5, isRaw: true },
+  { padding: 0.35, aspect: 0.75, gamma: 2.2 },
+  { padding: 0.2, aspect: 1.1, gamma: 2.2, isRaw: true },
+  { padding: 0.08, aspect: 0.75, gamma: 2.2 },
+  { padding: 0.2, aspect: 0.95, gamma: 1 },
 ];
 
 /** Alternating whole lines with the last word checks where the value starts. */
 const OUTLINED_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
-  { padding: 0.2, aspect: 1.1, gamma: 1.2 },
-  { padding: 0.1, aspect: 1.2, gamma: 1.6, isRaw: true, isDigitsOnly: true },
-  { padding: 0.25, aspect: 1.2, gamma: 1, isDigitsOnly: true },
-  { padding: 0.12, aspect: 1.25, gamma: 2, isRaw: true },
-  { padding: 0.1, aspect: 0.95, gamma: 1, isDigitsOnly: true },
-  { padding: 0.3, aspect: 1.35, gamma: 1.5 },
-  { padding: 0.25, aspect: 1.35, gamma: 2.2, isRaw: true, isDigitsOnly: true },
-  { padding: 0.1, aspect: 1.5, gamma: 3, isDigitsOnly: true },
+  { padding: 0.2, aspect: 1, gamma: 1, spacing: 3 },
+  { padding: 0.2, aspect: 1, gamma: 1, spacing: 3, isRaw: true, isLastWord: true },
+  { padding: 0.25, aspect: 1.2, gamma: 2, isLastWord: true },
+  { padding: 0.1, aspect: 1.1, gamma: 1.5, spacing: 3, isRaw: true },
+  { padding: 0.25, aspect: 1.2, gamma: 2, spacing: 3, isLastWord: true },
+  { padding: 0.1, aspect: 1.1, gamma: 1.5 },
+  { padding: 0.1, aspect: 1.1, gamma: 1.5, spacing: 5, isRaw: true, isLastWord: true },
+  { padding: 0.3, aspect: 0.9, gamma: 1, spacing: 5, isLastWord: true },
 ];
 
 /** A participant's power is in a small, light font, which must not be thinned. */
 export const CAPTION_RENDERINGS: readonly [Rendering, ...Rendering[]] = [
-  { padding: 0.2, aspect: 1, gamma: 1 },
-  { padding: 0.12, aspect: 1.15, gamma: 1, isRaw: true },
-  { padding: 0.15, aspect: 0.9, gamma: 0.8 },
-  { padding: 0.3, aspect: 1.25, gamma: 1.2 },
-  { padding: 0.25, aspect: 1.1, gamma: 0.7, isRaw: true },
-  { padding: 0.35, aspect: 1, gamma: 0.85 },
-  { padding: 0.1, aspect: 1.3, gamma: 0.7 },
-  { padding: 0.3, aspect: 1.4, gamma: 1, isRaw: true },
+  { padding: 0.3, aspect: 1.25, gamma: 0.8, sharpening: 7 },
+  { padding: 0.45, aspect: 1.1, gamma: 1.2, isRaw: true },
+  { padding: 0.2, aspect: 1, gamma: 0.7, sharpening: 4 },
+  { padding: 0.3, aspect: 1.25, gamma: 1.2, sharpening: 7 },
+  { padding: 0.3, aspect: 1.25, gamma: 0.7, sharpening: 4, isRaw: true },
+  { padding: 0.3, aspect: 1.25, gamma: 0.7 },
+  { padding: 0.45, aspect: 1.1, gamma: 0.7, sharpening: 4 },
+  { padding: 0.45, aspect: 1.1, gamma: 1, sharpening: 7, isRaw: true },
 ];
+
+const NUMERAL_CHARACTERS = '0123456789.,';
+/** Without symbols, which small digits are otherwise read as. */
+const CAPTIONED_CHARACTERS = `${NUMERAL_CHARACTERS}:- ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz`;
 
 /** In pixels of the upload. Below it, all renderings tend to make the same error. */
 const MIN_RELIABLE_TEXT_HEIGHT = 7;
@@ -82,11 +86,10 @@ export async function probeLine(engine: OcrEngine, image: RgbImage, box: Box, fi
 }
 
 async function recognizeAttempt(engine: OcrEngine, ink: Plane, attempt: Attempt, field: AmountField): Promise<string> {
-  if (!attempt.isDigitsOnly) return (await engine.recognizeLine(ink, attempt)).text;
-  // A crop can keep part of the caption, which a restricted character set would turn into digits.
-  if (field.hasCaption) return (await engine.recognizeLine(cropLastWord(ink), attempt)).text;
-  const allowedCharacters = field.notations.includes('abbreviated') ? '0123456789.,KMGB' : '0123456789.,';
-  return (await engine.recognizeLine(ink, attempt, { allowedCharacters })).text;
+  // A cropped last word can keep part of the caption, which a restriction to digits would turn into digits.
+  const allowedCharacters = field.hasCaption ? CAPTIONED_CHARACTERS : NUMERAL_CHARACTERS;
+  const attemptInk = field.hasCaption && attempt.isLastWord ? cropLastWord(ink) : ink;
+  return (await engine.recognizeLine(attemptInk, attempt, { allowedCharacters })).text;
 }
 
 /** Reads `line` in further renderings until enough of them agree. */
