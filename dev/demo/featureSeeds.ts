@@ -2,9 +2,12 @@ import type { DemoContext } from './demoContext.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
 import { seedExercises } from './seedExercises.ts';
+import { seedGoals } from './seedGoals.ts';
+import { seedKudos } from './seedKudos.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedShields } from './seedShields.ts';
 import { seedStorms } from './seedStorms.ts';
+import { seedTrain } from './seedTrain.ts';
 
 /** Run in order, so a function may read the records of those before it. */
 export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = [
@@ -15,4 +18,7 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedExercises,
   seedShields,
   seedContributions,
+  seedTrain,
+  seedKudos,
+  seedGoals,
 ];

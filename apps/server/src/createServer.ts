@@ -12,6 +12,8 @@ import { migrateDatabase } from './database/migrate.ts';
 import { registerErrorHandlers } from './http/errorHandlers.ts';
 import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
+import { registerKudosReleaseJob } from './kudos/kudosReleaseJob.ts';
+import { registerKudosRoutes } from './kudos/kudosRoutes.ts';
 import type { ServerContext, ServerServices } from './serverContext.ts';
 import { registerSpreadsheetRoutes } from './spreadsheets/spreadsheetRoutes.ts';
 import { registerSocketRoute } from './sync/socketRoute.ts';
@@ -71,9 +73,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerUserRoutes(app, context);
   registerAllianceRoutes(app, context);
   registerSyncRoutes(app, context);
+  registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);
   await registerSocketRoute(app, context, options.databaseUrl);
   await registerCleanUpJob(context);
+  await registerKudosReleaseJob(context);
 
   return { app, context, routes };
 }

@@ -45,6 +45,13 @@ export const refusalText = {
   noShowNeedsStarter: '{{name}} wasn’t a starter, so can’t be a no-show.',
   timeOffOverlaps: 'These dates overlap time off that is already entered.',
 
+  // Kudos and train
+  alreadyVoted: 'You’ve already voted for this day’s VIP.',
+  kudosLimit: 'You’ve sent your {{limit}} kudos for this week. You get more on Monday.',
+  kudosToSelf: 'Kudos are for your teammates, not for yourself.',
+  vipIsConductor: '{{name}} is this train’s conductor, so can’t be its VIP too.',
+  voteClosed: 'This VIP vote is closed.',
+
   // Spreadsheets
   sheetEmpty: 'There’s nothing in this sheet.',
   sheetQuoteUnclosed: 'Row {{row}} opens a quotation mark that is never closed.',

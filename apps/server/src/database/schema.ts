@@ -36,4 +36,5 @@ export interface DatabaseSchema {
   inviteCodes: RecordRow<{ code: string }>;
   joinRequests: RecordRow<JoinRequest>;
   members: RecordRow<Member>;
+  pendingKudos: RecordRow<{ week: string; isDelivered: boolean }>;
 }

@@ -31,7 +31,7 @@ export async function executeCommand(server: ServerContext, caller: Caller, comm
 async function executeOnce(
   server: ServerContext,
   caller: Caller,
-  { clientId, sequence }: ClientCommand,
+  { clientId, sequence, name }: ClientCommand,
   run: (context: CommandContext) => Promise<RefusalData | null>,
 ): Promise<void> {
   await server.database.transaction().execute(async (transaction) => {
@@ -46,7 +46,7 @@ async function executeOnce(
 
     const write = new AllianceWrite(server, transaction, caller.allianceId);
     const refusal = await run({ ...write.context, actor: { memberId, rank } });
-    if (!refusal) await write.save({ clientId, sequence });
+    if (!refusal) await (findCommand(name)?.isAnonymous ? write.saveUnlogged() : write.save({ clientId, sequence }));
 
     const outcome = { lastSequence: sequence, lastRefusal: refusal && JSON.stringify(refusal) };
     await transaction

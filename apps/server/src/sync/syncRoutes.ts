@@ -1,5 +1,6 @@
 import { importRecords } from '@alliance/core/imports/importCommands';
 import { MAX_IMPORT_BODY_BYTES } from '@alliance/core/imports/importInput';
+import { sendKudos } from '@alliance/core/kudos/kudosCommands';
 import { parseInput } from '@alliance/core/records/refusal';
 import { CommandRequestSchema, PullRequestSchema, type Update } from '@alliance/core/sync/protocol';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -41,5 +42,9 @@ export function registerSyncRoutes(app: FastifyInstance, context: ServerContext)
   );
   app.post(`/alliances/:allianceId/commands/${importRecords.name}`, { bodyLimit: MAX_IMPORT_BODY_BYTES }, (request) =>
     handleCommand(request, importRecords.name),
+  );
+  // A request log would hold the sender's address and the time of sending.
+  app.post(`/alliances/:allianceId/commands/${sendKudos.name}`, { logLevel: 'silent' }, (request) =>
+    handleCommand(request, sendKudos.name),
   );
 }

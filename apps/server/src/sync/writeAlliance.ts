@@ -62,6 +62,14 @@ export class AllianceWrite {
       returning ${notifyChange(allianceId)}
     `.execute(transaction);
   }
+
+  /** Writes the records without a version, a log entry or a notification, so that no other phone can notice. */
+  async saveUnlogged(): Promise<void> {
+    const changes = this.records.changeSet.listChanges();
+    const syncedChange = changes.find((change) => change.table.readers !== 'server');
+    if (syncedChange) throw new Error(`An unlogged write changed the synced table ${syncedChange.table.name}`);
+    await writeChanges(this.transaction, this.allianceId, changes);
+  }
 }
 
 /** Runs `write` in a locked transaction, for a change that no member makes. */

@@ -6,6 +6,7 @@ import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
 import { removeMemberFromUpcomingMatches } from '../storms/rosterWrites.ts';
 import type { Timestamp } from '../time/timestamp.ts';
+import { removeMemberFromUpcomingTrains } from '../train/trainWrites.ts';
 import { getNameKey } from './names.ts';
 import { isLeader, type Rank } from './ranks.ts';
 import { members, type Member } from './tables.ts';
@@ -79,5 +80,6 @@ export async function endMembership(context: WriteContext, member: Member): Prom
   const tenures = member.tenures.map((tenure) => ({ ...tenure, leftAt: tenure.leftAt ?? currentTime }));
   records.put(members, { ...unlinkedMember, status: 'left', tenures });
   await removeMemberFromUpcomingMatches(context, member.id);
+  await removeMemberFromUpcomingTrains(context, member.id);
   await deleteMemberTimeOff(records, member.id);
 }

@@ -28,6 +28,8 @@ export type CommandMode = 'predicted' | 'queued' | 'online';
 export interface Command<TInput = unknown, TName extends string = string> {
   readonly name: TName;
   readonly mode: CommandMode;
+  /** Leaves no version and no log entry that could identify its sender. It may write only `server` tables. */
+  readonly isAnonymous: boolean;
   readonly input: v.GenericSchema<TInput, unknown>;
   /** Validates `input`, then executes the command. */
   readonly execute: (context: CommandContext, input: unknown) => Promise<void>;
@@ -38,6 +40,7 @@ export interface Command<TInput = unknown, TName extends string = string> {
 interface CommandDefinition<TInput, TParsedInput, TName> {
   name: TName;
   mode?: CommandMode;
+  isAnonymous?: boolean;
   input: v.GenericSchema<TInput, TParsedInput>;
   /** Returns what the player typed, for a command that carries free text. */
   getTypedText?: (input: TParsedInput) => string;
@@ -51,6 +54,7 @@ export function defineCommand<TInput, TParsedInput, const TName extends string>(
   return {
     name: definition.name,
     mode: definition.mode ?? 'predicted',
+    isAnonymous: definition.isAnonymous ?? false,
     input: definition.input,
     execute: async (context, input) => definition.execute(context, parseInput(definition.input, input)),
     getTypedText(input) {

@@ -3,7 +3,9 @@ import * as profileCommands from '../alliance/profileCommands.ts';
 import * as attendanceCommands from '../attendance/attendanceCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
 import * as exerciseCommands from '../exercises/exerciseCommands.ts';
+import * as goalCommands from '../goals/goalCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
+import * as kudosCommands from '../kudos/kudosCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
 import * as notificationCommands from '../notifications/notificationCommands.ts';
@@ -13,14 +15,17 @@ import * as resultCommands from '../storms/resultCommands.ts';
 import * as rosterCommands from '../storms/rosterCommands.ts';
 import * as signupCommands from '../storms/signupCommands.ts';
 import * as timerCommands from '../timers/timerCommands.ts';
+import * as trainCommands from '../train/trainCommands.ts';
 
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
   ...Object.values(attendanceCommands),
   ...Object.values(contributionCommands),
   ...Object.values(exerciseCommands),
+  ...Object.values(goalCommands),
   ...Object.values(importCommands),
   ...Object.values(joinCommands),
+  ...Object.values(kudosCommands),
   ...Object.values(matchCommands),
   ...Object.values(memberCommands),
   ...Object.values(notificationCommands),
@@ -31,6 +36,7 @@ export const COMMANDS = [
   ...Object.values(shieldCommands),
   ...Object.values(signupCommands),
   ...Object.values(timerCommands),
+  ...Object.values(trainCommands),
 ];
 
 export type RegisteredCommand = (typeof COMMANDS)[number];

@@ -43,6 +43,13 @@ export const REFUSAL_CODES = [
   'noShowNeedsStarter',
   'timeOffOverlaps',
 
+  // Kudos and train
+  'alreadyVoted',
+  'kudosLimit',
+  'kudosToSelf',
+  'vipIsConductor',
+  'voteClosed',
+
   // Spreadsheets
   'sheetEmpty',
   'sheetQuoteUnclosed',

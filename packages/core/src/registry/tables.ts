@@ -2,6 +2,8 @@ import { accountLinks, allianceProfiles, inviteCodes, joinRequests } from '../al
 import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { exercises } from '../exercises/tables.ts';
+import { goals } from '../goals/tables.ts';
+import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos/tables.ts';
 import { members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
 import type { Table } from '../records/table.ts';
@@ -9,6 +11,7 @@ import { scores } from '../scores/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
 import { phaseAlerts, themeCorrections } from '../timers/tables.ts';
+import { trainDays, trainSettings, trainTallies, trainVotes } from '../train/tables.ts';
 
 /** Every table that commands write. */
 export const TABLES: readonly Table[] = [
@@ -18,13 +21,18 @@ export const TABLES: readonly Table[] = [
   busterDayMarks,
   donations,
   exercises,
+  goals,
   inviteCodes,
   joinRequests,
+  kudosCounts,
+  kudosSenders,
   members,
   minimums,
   mutedCategories,
+  pendingKudos,
   phaseAlerts,
   powerSnapshots,
+  receivedKudos,
   rosterSlots,
   scores,
   shieldReminders,
@@ -32,8 +40,12 @@ export const TABLES: readonly Table[] = [
   signups,
   standingAvailabilities,
   stormMatches,
-  timeOffPeriods,
   themeCorrections,
+  timeOffPeriods,
+  trainDays,
+  trainSettings,
+  trainTallies,
+  trainVotes,
   vsRecords,
 ];
 

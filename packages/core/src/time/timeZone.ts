@@ -1,6 +1,6 @@
 import { Temporal } from 'temporal-polyfill';
 import * as v from 'valibot';
-import type { CalendarDate, TimeOfDay } from './calendar.ts';
+import { getWeekStart, type CalendarDate, type TimeOfDay } from './calendar.ts';
 import { toTimestamp, type Timestamp } from './timestamp.ts';
 
 /** UTC−2. IANA inverts the sign of `Etc/GMT` zones. */
@@ -27,4 +27,9 @@ export function getZonedDateTime(timestamp: Timestamp, timeZone: string): { date
 /** A skipped local time moves forward by the length of the gap. A repeated one resolves to its first occurrence. */
 export function getZonedTimestamp(date: CalendarDate, time: TimeOfDay, timeZone: string): Timestamp {
   return toTimestamp(Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds);
+}
+
+/** Returns the Monday of the week that contains `timestamp` in `timeZone`. */
+export function getZonedWeek(timestamp: Timestamp, timeZone: string): CalendarDate {
+  return getWeekStart(getZonedDateTime(timestamp, timeZone).date);
 }

@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import { AmountSchema } from '../numbers/parseAmount.ts';
+import { defineCommand } from '../records/command.ts';
+import { GoalMetricSchema, goals } from './tables.ts';
+
+export const setGoal = defineCommand({
+  name: 'setGoal',
+  input: v.object({ metric: GoalMetricSchema, target: v.pipe(AmountSchema, v.minValue(1)) }),
+  async execute({ records, actor }, goal) {
+    records.put(goals, { memberId: actor.memberId, ...goal });
+  },
+});
+
+export const removeGoal = defineCommand({
+  name: 'removeGoal',
+  input: v.object({}),
+  async execute({ records, actor }) {
+    records.delete(goals, { memberId: actor.memberId });
+  },
+});

@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+import { defineTable } from '../records/table.ts';
+import { ScoreCategorySchema } from '../scores/tables.ts';
+
+export const GoalMetricSchema = v.picklist([...ScoreCategorySchema.options, 'vs', 'donations']);
+export type GoalMetric = v.InferOutput<typeof GoalMetricSchema>;
+
+const GoalSchema = v.object({ memberId: v.string(), metric: GoalMetricSchema, target: v.number() });
+
+/** A weekly target. */
+export type Goal = v.InferOutput<typeof GoalSchema>;
+
+export const goals = defineTable({
+  name: 'goals',
+  schema: GoalSchema,
+  keyFields: ['memberId'],
+  indexFields: [],
+  readers: 'owner',
+});

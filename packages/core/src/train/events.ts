@@ -1,0 +1,4 @@
+/** Emitted only for a train that has not departed. `date` is the key of its `trainDays` record. */
+export type TrainEvent =
+  | { type: 'conductorAssigned'; date: string; memberId: string; replacedMemberId: string | null }
+  | { type: 'vipAssigned'; date: string; memberId: string };
