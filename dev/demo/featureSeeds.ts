@@ -6,6 +6,7 @@ import { seedGoals } from './seedGoals.ts';
 import { seedKudos } from './seedKudos.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedShields } from './seedShields.ts';
+import { seedPlans } from './seedPlans.ts';
 import { seedStorms } from './seedStorms.ts';
 import { seedTrain } from './seedTrain.ts';
 
@@ -14,6 +15,7 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   // Members come first, since every other record refers to them.
   seedMembers,
   seedStorms,
+  seedPlans,
   seedAttendance,
   seedExercises,
   seedShields,

@@ -15,7 +15,10 @@ import { addMatch } from '../../support/alliances.ts';
 import { OFFICERS, type CommandCase, type PermissionCase, type Scenario } from '../permissionCase.ts';
 
 /** A case on a saved Rulebringers plan, in which the other member holds the Tower and the leader is a substitute. */
-function createPlanCase(command: { name: string }, getFields: (scenario: Scenario) => object = () => ({})): CommandCase {
+function createPlanCase(
+  command: { name: string },
+  getFields: (scenario: Scenario) => object = () => ({}),
+): CommandCase {
   return {
     command,
     allowedRoles: OFFICERS,

@@ -52,6 +52,16 @@ export const refusalText = {
   vipIsConductor: '{{name}} is this train’s conductor, so can’t be its VIP too.',
   voteClosed: 'This VIP vote is closed.',
 
+  // Battle plans
+  buildingFull: 'A building holds {{limit}} players at most. Move someone out first.',
+  buildingNotOpen: 'That building isn’t open yet in this stage.',
+  factionChanged: 'That was for a different faction. Check the faction and try again.',
+  judicatorsFull: 'There can be {{limit}} Judicators at most. Remove one first.',
+  notStarter: '{{name}} isn’t a starter any more.',
+  notSubstitute: '{{name}} isn’t a substitute any more.',
+  planEmpty: 'Put at least one player on the map first.',
+  savedPlansFull: 'You can keep {{limit}} saved plans. Delete one first.',
+
   // Spreadsheets
   sheetEmpty: 'There’s nothing in this sheet.',
   sheetQuoteUnclosed: 'Row {{row}} opens a quotation mark that is never closed.',

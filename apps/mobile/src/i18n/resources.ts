@@ -4,6 +4,7 @@ import { eventsText } from '../features/events/text.ts';
 import { membersText } from '../features/members/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { settingsText } from '../features/settings/text.ts';
+import { plansText } from '../features/plans/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { statsText } from '../features/stats/text.ts';
 import { stormsText } from '../features/storms/text.ts';
@@ -19,6 +20,7 @@ export const translation = {
   common: commonText,
   events: eventsText,
   members: membersText,
+  plans: plansText,
   pro: proText,
   refusals: refusalText,
   settings: settingsText,

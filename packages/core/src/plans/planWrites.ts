@@ -50,7 +50,9 @@ export async function getStarterAssignment(
   memberId: string,
 ): Promise<PlanAssignment> {
   await requireRosterRole(records, match, memberId, 'starter');
-  return (await records.get(planAssignments, { matchId: match.id, memberId })) ?? createEmptyAssignment(match, memberId);
+  return (
+    (await records.get(planAssignments, { matchId: match.id, memberId })) ?? createEmptyAssignment(match, memberId)
+  );
 }
 
 function countPostPlayers(assignments: readonly Assignment[], stageIndex: number, postId: PostId): number {
@@ -93,12 +95,20 @@ export async function replaceAssignments(
     if (role !== 'starter') continue;
     const isOwn = (assignment: Assignment): boolean => assignment.memberId === memberId;
     const substituteId = storedAssignments.find(isOwn)?.substituteId ?? null;
-    records.put(planAssignments, { ...createEmptyAssignment(match, memberId), ...assignments.find(isOwn), substituteId });
+    records.put(planAssignments, {
+      ...createEmptyAssignment(match, memberId),
+      ...assignments.find(isOwn),
+      substituteId,
+    });
   }
 }
 
 /** Checks the stored assignments of `match` against the map's stages, opening times and limits. */
-export async function requireValidAssignments(records: RecordStore, match: StormMatch, plan: BattlePlan): Promise<void> {
+export async function requireValidAssignments(
+  records: RecordStore,
+  match: StormMatch,
+  plan: BattlePlan,
+): Promise<void> {
   const assignments = await records.listBy(planAssignments, 'matchId', match.id);
   for (const { postIds } of assignments) requireValidPosts(match.type, postIds, assignments);
   const judicatorCount = assignments.filter(({ isJudicator }) => isJudicator).length;

@@ -137,7 +137,12 @@ export const STRATEGIES: Record<StrategyId, Strategy> = {
     faction: 'dawnbreakers',
     stages: [
       WAREHOUSE_OPENING,
-      [createTier(4, 'roaming'), createTier(4, 'tower'), createTier(2, ...SERUM, ...DEFENSE), createTier(1, ...WAREHOUSES)],
+      [
+        createTier(4, 'roaming'),
+        createTier(4, 'tower'),
+        createTier(2, ...SERUM, ...DEFENSE),
+        createTier(1, ...WAREHOUSES),
+      ],
       [
         [...createTier(5, 'lab'), ...createTier(3, 'roaming')],
         createTier(4, 'tower'),

@@ -10,6 +10,8 @@ import * as memberCommands from '../members/memberCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
 import * as notificationCommands from '../notifications/notificationCommands.ts';
 import * as shieldCommands from '../shields/shieldCommands.ts';
+import * as planCommands from '../plans/planCommands.ts';
+import * as savedPlanCommands from '../plans/savedPlanCommands.ts';
 import * as matchCommands from '../storms/matchCommands.ts';
 import * as resultCommands from '../storms/resultCommands.ts';
 import * as rosterCommands from '../storms/rosterCommands.ts';
@@ -29,10 +31,12 @@ export const COMMANDS = [
   ...Object.values(matchCommands),
   ...Object.values(memberCommands),
   ...Object.values(notificationCommands),
+  ...Object.values(planCommands),
   ...Object.values(powerCommands),
   ...Object.values(profileCommands),
   ...Object.values(resultCommands),
   ...Object.values(rosterCommands),
+  ...Object.values(savedPlanCommands),
   ...Object.values(shieldCommands),
   ...Object.values(signupCommands),
   ...Object.values(timerCommands),

@@ -50,6 +50,16 @@ export const REFUSAL_CODES = [
   'vipIsConductor',
   'voteClosed',
 
+  // Battle plans
+  'buildingFull',
+  'buildingNotOpen',
+  'factionChanged',
+  'judicatorsFull',
+  'notStarter',
+  'notSubstitute',
+  'planEmpty',
+  'savedPlansFull',
+
   // Spreadsheets
   'sheetEmpty',
   'sheetQuoteUnclosed',

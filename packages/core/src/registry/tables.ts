@@ -6,6 +6,7 @@ import { goals } from '../goals/tables.ts';
 import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos/tables.ts';
 import { members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
+import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
@@ -18,6 +19,7 @@ export const TABLES: readonly Table[] = [
   accountLinks,
   allianceProfiles,
   attendanceMarks,
+  battlePlans,
   busterDayMarks,
   donations,
   exercises,
@@ -31,9 +33,11 @@ export const TABLES: readonly Table[] = [
   mutedCategories,
   pendingKudos,
   phaseAlerts,
+  planAssignments,
   powerSnapshots,
   receivedKudos,
   rosterSlots,
+  savedPlans,
   scores,
   shieldReminders,
   shields,

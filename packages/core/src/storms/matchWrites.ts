@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { allianceProfiles } from '../alliance/tables.ts';
 import { attendanceMarks } from '../attendance/tables.ts';
+import { battlePlans, planAssignments } from '../plans/tables.ts';
 import type { WriteContext } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import type { RecordStore } from '../records/recordStore.ts';
@@ -16,6 +17,8 @@ import { rosterSlots, signups, stormMatches, StormTypeSchema, TeamSchema, type S
 const MATCH_CHILD_TABLES: readonly { table: Table; field: string }[] = [
   { table: signups, field: 'matchId' },
   { table: rosterSlots, field: 'matchId' },
+  { table: battlePlans, field: 'matchId' },
+  { table: planAssignments, field: 'matchId' },
   { table: scores, field: 'eventId' },
   { table: attendanceMarks, field: 'matchId' },
 ];

@@ -3,6 +3,7 @@ import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { getActiveMember } from '../members/memberQueries.ts';
 import { PowerBasisSchema } from '../members/power.ts';
 import { requireOfficer, requireSelfOrOfficer } from '../members/ranks.ts';
+import { copyAssignment } from '../plans/planWrites.ts';
 import { defineCommand } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -90,7 +91,7 @@ export const setWithdrawal = defineCommand({
   },
 });
 
-/** Takes the starter `memberId` off the roster and gives their slot to `replacementId`. */
+/** Takes the starter `memberId` off the roster and gives their slot and their posts to `replacementId`. */
 export const replaceStarter = defineCommand({
   name: 'replaceStarter',
   input: v.object({ matchId: IdSchema, memberId: IdSchema, replacementId: IdSchema }),
@@ -103,6 +104,7 @@ export const replaceStarter = defineCommand({
     if (slot?.role !== 'starter') throw new Refusal('alreadyReplaced');
     const replacementSlot = await records.get(rosterSlots, { matchId, memberId: replacementId });
     if (replacementSlot?.role === 'starter') throw new Refusal('alreadyStarter', { name });
+    await copyAssignment(records, matchId, memberId, replacementId);
     await putRosterRole(records, match, memberId, null);
     await putRosterRole(records, match, replacementId, 'starter');
     await requireValidRoster(records, match);

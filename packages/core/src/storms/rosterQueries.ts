@@ -1,4 +1,5 @@
 import { members } from '../members/tables.ts';
+import { planAssignments } from '../plans/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { sortCandidates, type RosterCandidate, type RosterGroups } from './autoAssign.ts';
 import { rosterSlots, signups, stormMatches, type RosterRole, type StormMatch } from './tables.ts';
@@ -43,8 +44,24 @@ export function getRosterGroups(view: RecordView, match: StormMatch): RosterGrou
   };
 }
 
-/** Returns the strongest substitute, or else the strongest available member who is not on the roster. */
-export function findBestReplacement(view: RecordView, match: StormMatch): RosterCandidate | undefined {
+/**
+ * Returns the substitute who is paired with `starterId`, or else the strongest substitute who is not needed by another
+ * withdrawn starter, or else the strongest available member who is not on the roster.
+ */
+export function findBestReplacement(
+  view: RecordView,
+  match: StormMatch,
+  starterId: string,
+): RosterCandidate | undefined {
   const { substitutes, unassigned } = getRosterGroups(view, match);
-  return substitutes[0] ?? unassigned[0];
+  const assignments = view.listBy(planAssignments, 'matchId', match.id);
+  const pairedId = assignments.find(({ memberId }) => memberId === starterId)?.substituteId;
+  const reservedIds = assignments
+    .filter((assignment) => view.get(rosterSlots, assignment)?.hasWithdrawn)
+    .map(({ substituteId }) => substituteId);
+  return (
+    substitutes.find(({ member }) => member.id === pairedId) ??
+    substitutes.find(({ member }) => !reservedIds.includes(member.id)) ??
+    unassigned[0]
+  );
 }

@@ -1,6 +1,7 @@
 import { deleteNoShowMark } from '../attendance/attendanceWrites.ts';
 import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { members } from '../members/tables.ts';
+import { removeFromPlan } from '../plans/planWrites.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -24,6 +25,7 @@ export async function putRosterRole(
   const key = { matchId: match.id, memberId };
   const slot = await records.get(rosterSlots, key);
   if ((slot?.role ?? null) === role) return;
+  if (slot) await removeFromPlan(records, key, slot.role);
   await deleteNoShowMark(records, key);
   if (role === null) records.delete(rosterSlots, key);
   else records.put(rosterSlots, { ...key, role, hasWithdrawn: false, week: match.week });
