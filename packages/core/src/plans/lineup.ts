@@ -6,10 +6,11 @@ import type { RecordView } from '../records/recordStore.ts';
 import { getRosterGroups } from '../storms/rosterQueries.ts';
 import { rosterSlots, type StormMatch } from '../storms/tables.ts';
 import { BATTLE_MAPS, type PostId } from './maps.ts';
-import type { RatedPlayer } from './proposeAssignments.ts';
 import { battlePlans, createEmptyPlan, planAssignments, type Assignment, type BattlePlan } from './tables.ts';
 
-export interface PlannedStarter extends Assignment, RatedPlayer {
+export interface PlannedStarter extends Assignment {
+  /** 0 for a member without a reading. */
+  readonly power: number;
   readonly member: Member;
   readonly substitute: Member | undefined;
 }
