@@ -29,10 +29,19 @@ export interface Sharing {
   readonly shareView: (view: RefObject<ViewHandle | null>, name: string) => Promise<void>;
 }
 
+export interface PickedFile {
+  readonly name: string;
+  readonly byteCount: number;
+  readonly readBase64: () => Promise<string>;
+}
+
 /** Everything that touches the device. `native/` implements it for the phone; other entry points pass stand-ins. */
 export interface Services extends SyncServices {
   readonly showToast: (toast: Toast) => void;
   readonly copyText: (text: string) => Promise<void>;
+  readonly readClipboardText: () => Promise<string>;
+  /** The system's document picker. Resolves with null when the player cancels. */
+  readonly pickFile: () => Promise<PickedFile | null>;
   readonly playHaptic: (kind: 'selection' | 'success') => void;
   readonly sharing: Sharing;
   readonly DateTimePicker: ComponentType<DateTimePickerProps>;

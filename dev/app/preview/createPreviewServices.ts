@@ -4,6 +4,7 @@ import type { Services } from '@alliance/mobile/services';
 import { openBrowserDatabase } from './browserDatabase.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
 import { browserSharing } from './browserSharing.ts';
+import { pickBrowserFile } from './pickBrowserFile.ts';
 
 const CONNECTIVITY_EVENTS = ['online', 'offline', 'focus'];
 
@@ -29,6 +30,8 @@ export async function createPreviewServices(): Promise<Services> {
     },
     showToast,
     copyText: (text) => navigator.clipboard.writeText(text),
+    readClipboardText: () => navigator.clipboard.readText(),
+    pickFile: pickBrowserFile,
     playHaptic: () => {},
     sharing: browserSharing,
     DateTimePicker: BrowserDateTimePicker,

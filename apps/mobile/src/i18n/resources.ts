@@ -5,6 +5,9 @@ import { membersText } from '../features/members/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { settingsText } from '../features/settings/text.ts';
 import { plansText } from '../features/plans/text.ts';
+import { exportsText } from '../features/exports/text.ts';
+import { importsText } from '../features/imports/text.ts';
+import { recordsText } from '../features/records/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { statsText } from '../features/stats/text.ts';
 import { stormsText } from '../features/storms/text.ts';
@@ -22,6 +25,9 @@ export const translation = {
   members: membersText,
   plans: plansText,
   pro: proText,
+  exports: exportsText,
+  imports: importsText,
+  records: recordsText,
   refusals: refusalText,
   settings: settingsText,
   shell: shellText,

@@ -1,11 +1,12 @@
 import { systemClock } from '@alliance/core/time/timestamp';
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services.ts';
 import { subscribeToConnectivity } from './connectivity.ts';
 import { playHaptic, showToast } from './feedback.ts';
 import { keychain } from './keychain.ts';
 import { NativeDateTimePicker } from './NativeDateTimePicker.tsx';
+import { pickFile } from './pickFile.ts';
 import { sharing } from './sharing.ts';
 import { openSqliteDatabase } from './sqliteDatabase.ts';
 
@@ -23,6 +24,8 @@ export function createNativeServices(apiUrl: string): Services {
     async copyText(text) {
       await setStringAsync(text);
     },
+    readClipboardText: () => getStringAsync(),
+    pickFile,
     playHaptic,
     sharing,
     DateTimePicker: NativeDateTimePicker,

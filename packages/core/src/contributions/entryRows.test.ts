@@ -4,7 +4,7 @@ import { TestAlliance } from '../testing/TestAlliance.ts';
 import { getZonedTimestamp } from '../time/timeZone.ts';
 import { setDonations, setMinimum, setVsPoints } from './contributionCommands.ts';
 import { getAdjacentDates, getCurrentPeriod } from './entryPeriods.ts';
-import { listEntryRows, summarizeEntryRows } from './entryRows.ts';
+import { listEntryRows, selectEntryRows, summarizeEntryRows } from './entryRows.ts';
 
 const PREVIOUS_WEEK = '2027-01-04';
 const CURRENT_WEEK = '2027-01-11';
@@ -95,4 +95,24 @@ describe('listEntryRows', () => {
 
     expect(rows.map(({ member }) => member.name)).toEqual(expectedNames);
   });
+});
+
+test.each([
+  [{ filter: 'all', query: '', order: 'value' }, ['Wren', 'Ivo', 'Leader']],
+  [{ filter: 'missing', query: '', order: 'name' }, ['Leader']],
+  [{ filter: 'short', query: '', order: 'name' }, ['Ivo']],
+  [{ filter: 'all', query: 'wr', order: 'name' }, ['Wren']],
+] as const)('selectEntryRows with %j gives %j', async (selection, expectedNames) => {
+  const alliance = new TestAlliance();
+  const period = { metric: 'donations', date: CURRENT_WEEK } as const;
+  const entries = [
+    { memberId: alliance.addMember({ name: 'Ivo' }).id, value: 0 },
+    { memberId: alliance.addMember({ name: 'Wren' }).id, value: 30_000 },
+  ];
+  await alliance.execute(setDonations, { week: CURRENT_WEEK, entries });
+  await alliance.execute(setMinimum, { metric: 'donations', week: CURRENT_WEEK, value: 25_000 });
+
+  const rows = selectEntryRows(listEntryRows(alliance.view, period), period, selection);
+
+  expect(rows.map(({ member }) => member.name)).toEqual(expectedNames);
 });

@@ -1,6 +1,8 @@
 import maxBy from 'lodash/maxBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import { sortMembersByName } from '../members/memberQueries.ts';
+import { searchMembers } from '../members/names.ts';
 import { members, powerSnapshots, type Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { addDays, addWeeks, getWeekStart, type CalendarDate } from '../time/calendar.ts';
@@ -20,6 +22,9 @@ export interface EntryRow {
   readonly previousValue: number | null;
   readonly shortfall: number;
 }
+
+export type EntryFilter = 'all' | 'missing' | 'short';
+export type EntryOrder = 'name' | 'value';
 
 export interface EntrySummary {
   readonly recordedCount: number;
@@ -41,8 +46,29 @@ export function listEntryRows(view: RecordView, period: MetricPeriod): EntryRow[
   return [...rows.filter(isActiveRow), ...rows.filter((row) => !isActiveRow(row))];
 }
 
+/** Filters and sorts by the stored values, so that a row stays put while it is being edited. */
+export function selectEntryRows(
+  rows: readonly EntryRow[],
+  period: MetricPeriod,
+  { filter, query, order }: { filter: EntryFilter; query: string; order: EntryOrder },
+): EntryRow[] {
+  const matchingMembers = new Set(
+    searchMembers(
+      rows.map(({ member }) => member),
+      query,
+    ),
+  );
+  const selectedRows = rows.filter((row) => {
+    if (!matchingMembers.has(row.member)) return false;
+    return filter === 'all' || (filter === 'short' ? row.shortfall > 0 : !isRecorded(row, period));
+  });
+  if (order === 'name') return selectedRows;
+  // Before a week is entered, the week before is the best guess at the order of the game's leaderboard.
+  return sortBy(selectedRows, [(row) => -(row.countedValue ?? -1), (row) => -(row.previousValue ?? -1)]);
+}
+
 /** Returns whether the period has a record for `row`. An earlier power reading is not one. */
-export function isRecorded(row: EntryRow, { metric }: MetricPeriod): boolean {
+function isRecorded(row: EntryRow, { metric }: MetricPeriod): boolean {
   return (isPowerMetric(metric) ? row.value : row.countedValue) !== null;
 }
 

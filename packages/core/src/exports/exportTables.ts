@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { donations, vsRecords } from '../contributions/tables.ts';
 import { getVsTotal } from '../contributions/vsPoints.ts';
+import { exercises } from '../exercises/tables.ts';
 import { escapeName } from '../imports/nameEscape.ts';
 import { listScoredEvents } from '../imports/scoredEvents.ts';
 import { getNameKey } from '../members/names.ts';
@@ -75,7 +76,7 @@ export const EXPORT_TABLES: Record<ExportTableName, ExportTable> = {
       })),
   },
   scores: {
-    sourceTables: [scores, stormMatches],
+    sourceTables: [scores, stormMatches, exercises],
     titles: ['Date', 'Event', 'Total score', 'Battle score', 'Assist score', 'Strategy score', 'Damage'],
     listRows: (view, currentTime) =>
       listScoredEvents(view, currentTime).flatMap((event) =>

@@ -2,6 +2,7 @@ import times from 'lodash/times.js';
 import { describe, expect, test } from 'vitest';
 import { getDonationsByMemberId } from '../contributions/contributionQueries.ts';
 import { vsRecords } from '../contributions/tables.ts';
+import { exercises } from '../exercises/tables.ts';
 import { members, powerSnapshots, type Member } from '../members/tables.ts';
 import { scores } from '../scores/tables.ts';
 import { stormMatches } from '../storms/tables.ts';
@@ -262,6 +263,22 @@ describe('scores', () => {
     ]);
 
     expect(alliance.view.list(scores)).toMatchObject([{ eventId, value: 7 }]);
+  });
+
+  test('stores damage for the Exercise that the sheet names', async () => {
+    const alliance = new TestAlliance();
+    const details = { date: '2027-01-09', week: '2027-01-04', tier: 10, notes: '' };
+    alliance.put(exercises, { ...details, id: alliance.createId(), kind: 'marshal' });
+    const sandworm = alliance.put(exercises, { ...details, id: alliance.createId(), kind: 'sandworm' });
+
+    await importRows(alliance, [
+      ['Name', 'Date', 'Event', 'Damage'],
+      ['Leader', '2027-01-09', 'Sandworm Battle', '23.36G'],
+    ]);
+
+    expect(alliance.view.list(scores)).toMatchObject([
+      { eventId: sandworm.id, category: 'damage', value: 23_360_000_000 },
+    ]);
   });
 
   test('reports a new score for a closed match', async () => {

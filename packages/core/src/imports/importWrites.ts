@@ -4,6 +4,8 @@ import maxBy from 'lodash/maxBy.js';
 import { putDonations, putVsPoints } from '../contributions/contributionWrites.ts';
 import { isPowerMetric } from '../contributions/metrics.ts';
 import type { RecordMetric } from '../contributions/tables.ts';
+import { putExerciseScores } from '../exercises/exerciseWrites.ts';
+import { exercises } from '../exercises/tables.ts';
 import { setPower } from '../members/powerCommands.ts';
 import { powerSnapshots } from '../members/tables.ts';
 import type { CommandContext, WriteContext } from '../records/command.ts';
@@ -91,5 +93,8 @@ async function putContributions(
 }
 
 async function putEventScores(context: WriteContext, eventId: string, entries: readonly ScoreEntry[]): Promise<void> {
-  await putMatchScores(context, await context.records.getOrThrow(stormMatches, { id: eventId }), entries, 'manual');
+  const { records } = context;
+  const exercise = await records.get(exercises, { id: eventId });
+  if (exercise) await putExerciseScores(records, exercise, entries, 'manual');
+  else await putMatchScores(context, await records.getOrThrow(stormMatches, { id: eventId }), entries, 'manual');
 }

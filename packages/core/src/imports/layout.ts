@@ -67,3 +67,18 @@ export function updateColumn(layout: Layout, columnIndex: number, changes: Parti
 export function isRosterLayout({ columns }: Layout): boolean {
   return columns.every(({ field }) => !isValueField(field) || isPowerMetric(field));
 }
+
+/** Returns the fields of the columns whose amounts take the date that the officer chooses. */
+export function listUndatedFields(layout: Layout): ValueField[] {
+  if (findColumnIndex(layout, 'date') !== -1) return [];
+  return layout.columns.flatMap(({ field, dateText }) =>
+    isValueField(field) && !isScoreField(field) && dateText === null ? [field] : [],
+  );
+}
+
+/** Returns the indexes of the dated columns that hold the same field as column `columnIndex`, which is among them. */
+export function listSeriesIndexes({ columns }: Layout, columnIndex: number): number[] {
+  const column = columns[columnIndex];
+  if (!column?.dateText) return [columnIndex];
+  return columns.flatMap(({ field, dateText }, index) => (dateText !== null && field === column.field ? [index] : []));
+}

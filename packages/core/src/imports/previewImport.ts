@@ -1,5 +1,6 @@
 import findLast from 'lodash/findLast.js';
 import groupBy from 'lodash/groupBy.js';
+import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { allianceProfiles } from '../alliance/tables.ts';
@@ -8,7 +9,7 @@ import { getNameKey } from '../members/names.ts';
 import { isLeader, type Actor, type Rank } from '../members/ranks.ts';
 import { members, type Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
-import type { CalendarDate } from '../time/calendar.ts';
+import { getWeekStart, type CalendarDate } from '../time/calendar.ts';
 import { DEFAULT_RESET_TIME, getGameDay } from '../time/gameTime.ts';
 import type { Timestamp } from '../time/timestamp.ts';
 import { compareRows, type RowComparison, type ValueChange } from './compareRows.ts';
@@ -17,9 +18,9 @@ import type { Layout } from './layout.ts';
 import { matchPlayers, type Player } from './matchPlayers.ts';
 import type { CellProblem } from './problems.ts';
 import { ReadingResolver } from './ReadingResolver.ts';
-import { listScoredEvents } from './scoredEvents.ts';
+import { listScoredEvents, type ScoredEvent } from './scoredEvents.ts';
 import type { Sheet } from './sheet.ts';
-import { SheetReader } from './SheetReader.ts';
+import { SheetReader, type PlayerRow } from './SheetReader.ts';
 
 /** What the officer decided about a name. `add` also brings back a former member. */
 export type PlayerDecision = { type: 'add' } | { type: 'skip' } | { type: 'link'; memberId: string };
@@ -65,6 +66,8 @@ export interface ImportPreview {
   readonly entries: readonly PreviewEntry[];
   /** In the order of the sheet. */
   readonly problems: readonly CellProblem[];
+  /** The preview is right only when the view holds the history from this date on. */
+  readonly historyStart: CalendarDate;
   /** The limit that saving would exceed. */
   readonly exceededLimit: { code: 'allianceFull' | 'tooManyPlayers' | 'tooManyValues'; limit: number } | null;
 }
@@ -95,12 +98,31 @@ export function previewImport(view: RecordView, sheet: Sheet, layout: Layout, op
   return {
     entries,
     problems: sortBy(problems, ['rowIndex', 'columnIndex']),
+    historyStart: getHistoryStart(rows, events, options),
     exceededLimit: findExceededLimit(entries, activeMembers.length),
   };
 }
 
 export function listSavedEntries(entries: readonly PreviewEntry[]): PreviewEntry[] {
   return entries.filter(({ status }) => status === 'new' || status === 'changed');
+}
+
+export function countEntries({ entries }: ImportPreview, status: EntryStatus): number {
+  return entries.filter((entry) => entry.status === status).length;
+}
+
+export function countUnreadableRows({ problems }: ImportPreview): number {
+  return new Set(problems.map(({ rowIndex }) => rowIndex)).size;
+}
+
+function getHistoryStart(
+  rows: readonly PlayerRow[],
+  events: readonly ScoredEvent[],
+  options: PreviewOptions,
+): CalendarDate {
+  const sheetDates = rows.flatMap(({ readings }) => readings.map(({ date }) => date));
+  const eventDate = events.find(({ id }) => id === options.eventId)?.date;
+  return getWeekStart(min([options.defaultDate, eventDate, ...sheetDates]) ?? options.defaultDate);
 }
 
 /** Applies the officer's links, and joins the players that turn out to be one member. */

@@ -1,5 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import { allianceProfiles } from '../alliance/tables.ts';
+import { EXERCISE_CATEGORIES } from '../exercises/exerciseWrites.ts';
+import { exercises } from '../exercises/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import type { ScoreCategory } from '../scores/tables.ts';
 import { getMatchState } from '../storms/matchState.ts';
@@ -22,6 +24,7 @@ export interface ScoredEvent {
 }
 
 const STORM_NAMES = { desert: 'Desert Storm', canyon: 'Canyon Storm' };
+const EXERCISE_NAMES = { marshal: "Marshal's Guard", sandworm: 'Sandworm Battle', plague: 'Plague Marauder' };
 
 /** Returns the events that have taken place, latest first. */
 export function listScoredEvents(view: RecordView, currentTime: Timestamp): ScoredEvent[] {
@@ -36,5 +39,14 @@ export function listScoredEvents(view: RecordView, currentTime: Timestamp): Scor
       categories: SCORE_CATEGORIES_BY_STORM[match.type],
       isClosed: match.isClosed,
     }));
-  return sortBy(matchEvents, ['date', 'name']).reverse();
+  const exerciseEvents = view
+    .list(exercises)
+    .map(({ id, kind, date }) => ({
+      id,
+      name: EXERCISE_NAMES[kind],
+      date,
+      categories: EXERCISE_CATEGORIES,
+      isClosed: false,
+    }));
+  return sortBy([...matchEvents, ...exerciseEvents], ['date', 'name']).reverse();
 }

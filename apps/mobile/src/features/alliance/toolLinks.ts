@@ -2,7 +2,12 @@ import type { Href } from 'expo-router';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Share from 'lucide-react-native/icons/share';
+import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Zap from 'lucide-react-native/icons/zap';
 import type { ColorName } from '../../ui/theme.ts';
 
 export interface ToolLink {
@@ -15,12 +20,17 @@ export interface ToolLink {
 
 /** The tiles that every member sees on the Alliance tab, in display order. */
 export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
+  { getLabel: () => t('records.titles.power'), icon: Zap, color: 'accent', href: '/records/power' },
+  { getLabel: () => t('records.titles.vs'), icon: Trophy, color: 'success', href: '/records/vs' },
+  { getLabel: () => t('records.titles.donations'), icon: HandCoins, color: 'shield', href: '/records/donations' },
   { getLabel: () => t('settings.title'), icon: CircleUserRound, color: 'textSecondary', href: '/settings' },
 ];
 
 /** The tiles that only officers see. */
 export const OFFICER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('members.add.title'), icon: UserPlus, color: 'train', href: '/members/new' },
+  { getLabel: () => t('imports.title'), icon: ClipboardPaste, color: 'shield', href: '/import' },
+  { getLabel: () => t('exports.title'), icon: Share, color: 'canyon', href: '/export' },
 ];
 
 export interface AddMemberLink extends ToolLink {
@@ -30,5 +40,12 @@ export interface AddMemberLink extends ToolLink {
 
 /** The ways to fill the member list, offered while the alliance has one member. */
 export const ADD_MEMBER_LINKS: readonly AddMemberLink[] = [
+  {
+    getLabel: () => t('imports.link'),
+    getDetail: () => t('imports.linkDetail'),
+    icon: ClipboardPaste,
+    color: 'shield',
+    href: '/import',
+  },
   { getLabel: () => t('alliance.empty.addByHand'), icon: UserPlus, color: 'train', href: '/members/new' },
 ];

@@ -12,6 +12,7 @@ export interface AmountDraft {
   /** The valid cells that differ from their stored value. A null `value` means that the cell was emptied. */
   readonly changes: readonly { cellKey: string; value: number | null }[];
   readonly invalidCount: number;
+  readonly invalidCellKeys: readonly string[];
   readonly clear: () => void;
 }
 
@@ -24,6 +25,7 @@ export function useAmountDraft(draftKey: string, getStoredValue: (cellKey: strin
   const getEditedTexts = (): Record<string, string> => drafts.get(draftKey, EditedTextsSchema) ?? {};
   const editedTexts = getEditedTexts();
   const cells = Object.entries(editedTexts).map(([cellKey, text]) => ({ cellKey, result: parseAmount(text) }));
+  const invalidCellKeys = cells.filter(({ result }) => !result.isValid).map(({ cellKey }) => cellKey);
   return {
     getText(cellKey) {
       const storedValue = getStoredValue(cellKey);
@@ -33,7 +35,8 @@ export function useAmountDraft(draftKey: string, getStoredValue: (cellKey: strin
     changes: cells.flatMap(({ cellKey, result }) =>
       result.isValid && result.value !== getStoredValue(cellKey) ? [{ cellKey, value: result.value }] : [],
     ),
-    invalidCount: cells.filter(({ result }) => !result.isValid).length,
+    invalidCount: invalidCellKeys.length,
+    invalidCellKeys,
     clear: () => drafts.delete(draftKey),
   };
 }

@@ -1,0 +1,20 @@
+export const exportsText = {
+  title: 'Export',
+  subtitle: 'For Excel and Google Sheets',
+  tablesTitle: 'Tables',
+  tables: {
+    members: { title: 'Members', detail: 'Rank, status and latest power' },
+    power: { title: 'Power history', detail: 'Every total and hero power reading' },
+    donations: { title: 'Donations', detail: 'One row per member and week' },
+    vs: { title: 'VS points', detail: 'Each day and the week’s total' },
+    scores: { title: 'Event scores', detail: 'Storms and Exercises' },
+  },
+  share: 'Export {{table}}',
+  period: 'History',
+  periods: { twelveWeeks: '12 weeks', year: '1 year', everything: 'Everything' },
+  delimiter: 'Separator',
+  delimiters: { comma: 'Comma', semicolon: 'Semicolon' },
+  delimiterHint: 'If Excel puts everything in one column, export again with the other separator.',
+  note: 'A blank cell means no record. Every file can be imported again.',
+  nothing: 'Nothing recorded in this period',
+} as const;
