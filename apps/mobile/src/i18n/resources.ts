@@ -2,6 +2,7 @@ import { allianceText } from '../features/alliance/text.ts';
 import { authText } from '../features/auth/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { membersText } from '../features/members/text.ts';
+import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { settingsText } from '../features/settings/text.ts';
 import { plansText } from '../features/plans/text.ts';
@@ -23,6 +24,7 @@ export const translation = {
   common: commonText,
   events: eventsText,
   members: membersText,
+  onboarding: onboardingText,
   plans: plansText,
   pro: proText,
   exports: exportsText,

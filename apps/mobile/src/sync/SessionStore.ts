@@ -106,8 +106,12 @@ export class SessionStore {
   }
 
   async refreshAccount(): Promise<void> {
-    if (this.storedAccount && this.api.token)
-      await this.updateAccount({ method: 'GET', path: `/users/${this.storedAccount.id}` });
+    if (!this.storedAccount || !this.api.token) return;
+    const { id, membership } = this.storedAccount;
+    await this.updateAccount({ method: 'GET', path: `/users/${id}` });
+    if (membership?.status === 'pending' && this.state.status === 'withoutAlliance') {
+      this.showNotice({ type: 'joinRequestDeclined', allianceName: membership.allianceName });
+    }
   }
 
   private refreshAccountInBackground(): void {

@@ -4,6 +4,7 @@ import type { RefusalData } from '@alliance/core/records/refusal';
 export type Notice =
   | { type: 'refused'; refusal: RefusalData; commandName?: string }
   | { type: 'membershipEnded'; allianceName: string }
+  | { type: 'joinRequestDeclined'; allianceName: string }
   | { type: 'sessionExpired' };
 
 export type ShowNotice = (notice: Notice) => void;

@@ -17,6 +17,7 @@ import { ScrollArea } from '../../ui/Screen.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import { InviteCard } from './InviteCard.tsx';
+import { JoinRequestSection } from './JoinRequestSection.tsx';
 import { ToolGrid } from './ToolGrid.tsx';
 import { ADD_MEMBER_LINKS, MEMBER_TOOL_LINKS, OFFICER_TOOL_LINKS } from './toolLinks.ts';
 
@@ -25,6 +26,7 @@ export const AllianceOverview = observer(function AllianceOverview(): ReactEleme
   return (
     <ScrollArea>
       {isOfficer ? <InviteCard /> : <IdentityCard />}
+      <JoinRequestSection />
       {activeMembers.length === 1 ? <FirstMembersPrompt /> : <AllianceFigures />}
       <ToolGrid title={t('alliance.tools')} links={MEMBER_TOOL_LINKS} />
       {isOfficer && <ToolGrid title={t('alliance.officerTools')} links={OFFICER_TOOL_LINKS} />}

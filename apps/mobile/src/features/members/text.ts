@@ -1,6 +1,7 @@
 export const membersText = {
   name: 'In-game name',
   rank: 'Rank',
+  standingAndPower: '{{standing}} · {{power}} power',
   profile: 'Profile',
   onTheApp: 'On the app',
   power: { total: 'Total power', hero: 'Hero power' },

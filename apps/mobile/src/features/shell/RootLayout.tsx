@@ -61,6 +61,12 @@ export const RootLayout = observer(function RootLayout(): ReactElement | null {
                 <Stack.Protected guard={status === 'signedOut'}>
                   <Stack.Screen name="(signedOut)" />
                 </Stack.Protected>
+                <Stack.Protected guard={status === 'withoutAlliance'}>
+                  <Stack.Screen name="(withoutAlliance)" />
+                </Stack.Protected>
+                <Stack.Protected guard={status === 'pending'}>
+                  <Stack.Screen name="pending" />
+                </Stack.Protected>
               </Stack>
             </DialogHost>
           </SessionContext>

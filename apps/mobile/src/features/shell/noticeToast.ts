@@ -9,6 +9,8 @@ export function createNoticeToast(notice: Notice): Toast {
       return { kind: 'error', title: getUnsavedTitle(notice.commandName), message: getRefusalMessage(notice.refusal) };
     case 'membershipEnded':
       return { kind: 'info', title: t('shell.membershipEnded', { allianceName: notice.allianceName }) };
+    case 'joinRequestDeclined':
+      return { kind: 'info', title: t('onboarding.pending.declined', { allianceName: notice.allianceName }) };
     case 'sessionExpired':
       return { kind: 'info', title: t('shell.sessionExpired'), message: t('refusals.notSignedIn') };
   }

@@ -1,0 +1,1 @@
+export { AllianceSettingsScreen as default } from '../../features/alliance/AllianceSettingsScreen.tsx';

@@ -1,0 +1,1 @@
+export { CreateAllianceScreen as default } from '../../features/onboarding/CreateAllianceScreen.tsx';
