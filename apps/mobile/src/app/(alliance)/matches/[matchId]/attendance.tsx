@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { AttendanceScreen } from '../../../../features/results/AttendanceScreen.tsx';
+import { MatchRoute } from '../../../../features/storms/MatchRoute.tsx';
+
+export default function Route(): ReactElement {
+  return <MatchRoute screen={AttendanceScreen} />;
+}

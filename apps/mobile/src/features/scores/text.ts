@@ -1,0 +1,18 @@
+export const scoresText = {
+  categories: { total: 'Total', battle: 'Battle', assist: 'Assist', strategy: 'Strategy', damage: 'Damage' },
+  board: 'Leaderboard',
+  ranking: 'Ranking',
+  recorded: '{{count}} recorded',
+  recordedOf: '{{recordedCount}} of {{rowCount}} recorded',
+  formatHint: 'Type {{example}} or the full number. Blank means no record; 0 is a recorded zero.',
+  addMember: 'Add someone who isn’t listed',
+  addMemberTitle: 'Add a player',
+  cell: '{{name}} ({{category}})',
+  invalidCells: 'Not saved yet. Check the number for {{cells}}.',
+  moreCells: '{{cells}} and {{count}} more',
+  draftRestored: 'This is your unsaved draft.',
+  discardTitle: 'Discard this draft?',
+  discardDraft: 'Discard draft',
+  ownPosition: 'You’re #{{position}} of {{rowCount}}',
+  ownName: '{{name}} (you)',
+} as const;
