@@ -4,6 +4,8 @@ import { eventsText } from '../features/events/text.ts';
 import { membersText } from '../features/members/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
+import { resultsText } from '../features/results/text.ts';
+import { scoresText } from '../features/scores/text.ts';
 import { settingsText } from '../features/settings/text.ts';
 import { plansText } from '../features/plans/text.ts';
 import { exportsText } from '../features/exports/text.ts';
@@ -31,6 +33,8 @@ export const translation = {
   imports: importsText,
   records: recordsText,
   refusals: refusalText,
+  results: resultsText,
+  scores: scoresText,
   settings: settingsText,
   shell: shellText,
   stats: statsText,

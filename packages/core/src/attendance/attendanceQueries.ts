@@ -53,10 +53,10 @@ export function getReliability(history: readonly StarterAttendance[]): Reliabili
   return { playedCount, expectedCount, ratio: expectedCount === 0 ? null : playedCount / expectedCount };
 }
 
-/** Returns the reliability over the member's last eight unexcused starts before `endTime`. */
-export function getRecentReliability(view: RecordView, memberId: string, endTime: Timestamp): Reliability {
+/** Returns the member's last eight unexcused starts before `endTime`, oldest first. */
+export function listRecentStarts(view: RecordView, memberId: string, endTime: Timestamp): StarterAttendance[] {
   const history = listStarterAttendance(view, memberId).filter(
     ({ match, status }) => match.startsAt < endTime && status !== 'excused',
   );
-  return getReliability(history.slice(-RECENT_MATCH_COUNT));
+  return history.slice(-RECENT_MATCH_COUNT);
 }

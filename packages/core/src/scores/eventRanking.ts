@@ -1,5 +1,5 @@
-import sumBy from 'lodash/sumBy.js';
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { members, type Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { scores, type ScoreCategory } from './tables.ts';
@@ -32,9 +32,4 @@ export function getEventRanking(view: RecordView, eventId: string, category: Sco
     total,
     average: values.length === 0 ? null : Math.round(total / values.length),
   };
-}
-
-/** Returns the members in first position. Nobody leads with zero points. */
-export function listLeaders({ entries }: EventRanking): RankedScore[] {
-  return entries.filter(({ position, value }) => position === 1 && value > 0);
 }

@@ -7,9 +7,17 @@ import { sortMembersByName } from '../members/memberQueries.ts';
 import { members, type Member } from '../members/tables.ts';
 import { AmountTextSchema } from '../numbers/parseAmount.ts';
 import type { RecordView } from '../records/recordStore.ts';
-import { scores } from '../scores/tables.ts';
-import { OpponentSchema } from './results.ts';
-import { MatchResultSchema, rosterSlots, signups, type MatchResult, type RosterRole, type StormMatch } from './tables.ts';
+import { getEventRanking } from '../scores/eventRanking.ts';
+import { scores, type ScoreCategory } from '../scores/tables.ts';
+import { OpponentSchema, SCORE_CATEGORIES_BY_STORM } from './results.ts';
+import {
+  MatchResultSchema,
+  rosterSlots,
+  signups,
+  type MatchResult,
+  type RosterRole,
+  type StormMatch,
+} from './tables.ts';
 
 export interface MatchParticipant {
   readonly member: Member;
@@ -68,8 +76,32 @@ export const OutcomeFormSchema = v.object({
   opponentScore: AmountTextSchema,
 });
 
-/** Returns the result that the alliance scores imply, or null when one is missing or they are equal. */
-export function getImpliedResult(ownScore: number | null, opponentScore: number | null): MatchResult | null {
+/** Returns the result that the alliance scores in `formValues` imply, if the form is valid and holds the other one. */
+export function getContradictingResult(formValues: unknown): MatchResult | null {
+  const parsedForm = v.safeParse(OutcomeFormSchema, formValues);
+  if (!parsedForm.success) return null;
+  const { result, ownScore, opponentScore } = parsedForm.output;
   if (ownScore === null || opponentScore === null || ownScore === opponentScore) return null;
-  return ownScore > opponentScore ? 'win' : 'loss';
+  const impliedResult = ownScore > opponentScore ? 'win' : 'loss';
+  return impliedResult === result ? null : impliedResult;
+}
+
+export interface MatchMvp {
+  readonly category: ScoreCategory;
+  /** Several members when they are tied. */
+  readonly members: readonly Member[];
+  readonly value: number;
+  /** `value` ÷ the sum of the category's scores. */
+  readonly share: number;
+}
+
+/** Returns the leaders of each leaderboard of `match` on which somebody has points. */
+export function listMatchMvps(view: RecordView, match: StormMatch): MatchMvp[] {
+  return SCORE_CATEGORIES_BY_STORM[match.type].flatMap((category) => {
+    const { entries, total } = getEventRanking(view, match.id, category);
+    const value = entries[0]?.value ?? 0;
+    if (value === 0) return [];
+    const leaders = entries.filter(({ position }) => position === 1).map(({ member }) => member);
+    return [{ category, members: leaders, value, share: value / total }];
+  });
 }

@@ -4,9 +4,8 @@ import { AmountSchema } from '../numbers/parseAmount.ts';
 import { defineCommand } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import { ScoreEntriesSchema } from '../scores/scoreWrites.ts';
-import { createOptionalLineSchema } from '../text/textSchema.ts';
 import { requireMatchInReview } from './matchState.ts';
-import { putMatchScores } from './results.ts';
+import { OpponentSchema, putMatchScores } from './results.ts';
 import { MatchResultSchema, stormMatches } from './tables.ts';
 
 export const setMatchScores = defineCommand({
@@ -23,7 +22,7 @@ export const closeMatch = defineCommand({
   input: v.object({
     matchId: IdSchema,
     result: MatchResultSchema,
-    opponent: createOptionalLineSchema(40),
+    opponent: OpponentSchema,
     ownScore: v.nullable(AmountSchema),
     opponentScore: v.nullable(AmountSchema),
   }),

@@ -2,8 +2,11 @@ import type { StormType } from '../game/storms.ts';
 import type { WriteContext } from '../records/command.ts';
 import { putScores, type ScoreEntry } from '../scores/scoreWrites.ts';
 import type { Score, ScoreCategory } from '../scores/tables.ts';
+import { createOptionalLineSchema } from '../text/textSchema.ts';
 import { requireMatchInReview } from './matchState.ts';
 import type { StormMatch } from './tables.ts';
+
+export const OpponentSchema = createOptionalLineSchema(40);
 
 /** Canyon's total is its own board in the game and is never computed from the other three. */
 export const SCORE_CATEGORIES_BY_STORM: Record<StormType, readonly ScoreCategory[]> = {

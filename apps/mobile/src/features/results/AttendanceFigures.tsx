@@ -5,7 +5,11 @@ import type { ReactElement } from 'react';
 import { Figures } from '../../ui/Figures.tsx';
 import { ATTENDANCE_COLORS } from './participantText.ts';
 
-export function AttendanceFigures({ participants }: { readonly participants: readonly MatchParticipant[] }): ReactElement {
+export function AttendanceFigures({
+  participants,
+}: {
+  readonly participants: readonly MatchParticipant[];
+}): ReactElement {
   const counts = countAttendance(participants);
   const figures = AttendanceStatusSchema.options.map((status) => ({
     value: counts[status],

@@ -32,7 +32,8 @@ export const AttendanceRow = observer(function AttendanceRow({
 }: AttendanceRowProps): ReactElement {
   const alliance = useAlliance();
   const { playHaptic } = useServices();
-  const isPending = alliance.isOffline && alliance.view.isPending(attendanceMarks, { matchId: match.id, memberId: member.id });
+  const isPending =
+    alliance.isOffline && alliance.view.isPending(attendanceMarks, { matchId: match.id, memberId: member.id });
 
   function toggleStatus(tappedStatus: AttendanceStatus): void {
     playHaptic('selection');
@@ -94,7 +95,13 @@ function StatusToggle({ name, status, isSelected, isProposed, onPress }: StatusT
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.circle, isSelected && { backgroundColor: color }, isProposed && [styles.proposed, { borderColor: color }]]}>
+      <View
+        style={[
+          styles.circle,
+          isSelected && { backgroundColor: color },
+          isProposed && [styles.proposed, { borderColor: color }],
+        ]}
+      >
         <Icon size={18} strokeWidth={2.4} color={isSelected ? colors.background : unselectedIconColor} />
       </View>
     </Touchable>

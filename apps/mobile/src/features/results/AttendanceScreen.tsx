@@ -73,7 +73,9 @@ export const AttendanceScreen = observer(function AttendanceScreen({ match }: Ma
       <Footer>
         {proposal.length > 0 ? (
           <Button
-            label={t('results.attendance.applyProposal', { summary: formatAttendanceCounts(countAttendance(proposal)) })}
+            label={t('results.attendance.applyProposal', {
+              summary: formatAttendanceCounts(countAttendance(proposal)),
+            })}
             onPress={() => saveEntries(proposal)}
           />
         ) : (

@@ -40,7 +40,9 @@ export const MatchSummary = observer(function MatchSummary({ match }: MatchProps
   const hasAttendance = participants.some(({ status }) => status !== null);
   const { entries } = getEventRanking(view, match.id, category);
   const rankedRows = entries.flatMap((score) =>
-    participants.filter(({ member }) => member.id === score.member.id).map((participant) => ({ ...participant, score })),
+    participants
+      .filter(({ member }) => member.id === score.member.id)
+      .map((participant) => ({ ...participant, score })),
   );
   const unrankedRows = participants.filter(
     ({ member, role, status }) =>
@@ -50,7 +52,12 @@ export const MatchSummary = observer(function MatchSummary({ match }: MatchProps
     <>
       <SectionedList<SummaryRow>
         sections={[
-          { key: 'ranked', title: t('scores.ranking'), trailing: t('scores.recorded', { count: entries.length }), items: rankedRows },
+          {
+            key: 'ranked',
+            title: t('scores.ranking'),
+            trailing: t('scores.recorded', { count: entries.length }),
+            items: rankedRows,
+          },
           { key: 'unranked', title: t('results.noScore'), trailing: unrankedRows.length, items: unrankedRows },
         ]}
         getKey={({ member }) => member.id}

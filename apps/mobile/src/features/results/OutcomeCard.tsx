@@ -30,7 +30,9 @@ export const OutcomeCard = observer(function OutcomeCard({ match }: MatchProps):
             {t(`storms.results.${match.result}`)}
           </Text>
           {allianceScores ? <Text variant="heading">{allianceScores}</Text> : null}
-          {match.opponent ? <Text color="textSecondary">{t('results.versus', { opponent: match.opponent })}</Text> : null}
+          {match.opponent ? (
+            <Text color="textSecondary">{t('results.versus', { opponent: match.opponent })}</Text>
+          ) : null}
         </Column>
       ) : (
         <Column gap={0}>

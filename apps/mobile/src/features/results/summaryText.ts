@@ -1,6 +1,11 @@
 import { formatAmount } from '@alliance/core/numbers/formatAmount';
 import type { RecordView } from '@alliance/core/records/recordStore';
-import { countAttendance, listMatchMvps, listMatchParticipants, type MatchMvp } from '@alliance/core/storms/matchReview';
+import {
+  countAttendance,
+  listMatchMvps,
+  listMatchParticipants,
+  type MatchMvp,
+} from '@alliance/core/storms/matchReview';
 import type { StormMatch } from '@alliance/core/storms/tables';
 import { t } from 'i18next';
 import { getMatchTitle } from '../storms/matchTitles.ts';
@@ -9,7 +14,8 @@ import { formatAttendanceCounts } from './participantText.ts';
 /** `286,560 – 239,665`, or undefined when neither alliance score is recorded. */
 export function formatAllianceScores({ ownScore, opponentScore }: StormMatch): string | undefined {
   if (ownScore === null && opponentScore === null) return undefined;
-  const formatScore = (score: number | null): string => (score === null ? t('results.unknownScore') : formatAmount(score));
+  const formatScore = (score: number | null): string =>
+    score === null ? t('results.unknownScore') : formatAmount(score);
   return t('results.allianceScores', { ownScore: formatScore(ownScore), opponentScore: formatScore(opponentScore) });
 }
 

@@ -11,6 +11,7 @@ export interface AmountDraft {
   readonly setText: (cellKey: string, text: string) => void;
   /** The valid cells that differ from their stored value. A null `value` means that the cell was emptied. */
   readonly changes: readonly { cellKey: string; value: number | null }[];
+  readonly editedCellKeys: readonly string[];
   readonly invalidCount: number;
   readonly invalidCellKeys: readonly string[];
   readonly clear: () => void;
@@ -35,6 +36,7 @@ export function useAmountDraft(draftKey: string, getStoredValue: (cellKey: strin
     changes: cells.flatMap(({ cellKey, result }) =>
       result.isValid && result.value !== getStoredValue(cellKey) ? [{ cellKey, value: result.value }] : [],
     ),
+    editedCellKeys: Object.keys(editedTexts),
     invalidCount: invalidCellKeys.length,
     invalidCellKeys,
     clear: () => drafts.delete(draftKey),

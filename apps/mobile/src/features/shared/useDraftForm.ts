@@ -38,7 +38,8 @@ export function useDraftForm<TValues extends TextValues, TOutput>(
         formState: { values: true },
         callback({ values }) {
           const draftFields = drafts.get(draftKey, EditedFieldsSchema) ?? {};
-          const isEdited = (value: string, name: string): boolean => name in draftFields || value !== initialValues[name];
+          const isEdited = (value: string, name: string): boolean =>
+            name in draftFields || value !== initialValues[name];
           drafts.set(draftKey, pickBy(values, isEdited));
         },
       }),

@@ -1,5 +1,6 @@
 import type { MatchState } from '@alliance/core/storms/matchState';
 import type { ComponentType } from 'react';
+import { ResultsTab } from '../results/ResultsTab.tsx';
 import type { MatchProps } from './MatchRoute.tsx';
 
 interface MatchTab {
@@ -12,4 +13,6 @@ interface MatchTab {
 }
 
 /** In display order. */
-export const MATCH_TABS: readonly MatchTab[] = [];
+export const MATCH_TABS: readonly MatchTab[] = [
+  { name: 'results', Content: ResultsTab, defaultStates: ['review', 'closed'] },
+];
