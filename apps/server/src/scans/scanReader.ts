@@ -14,6 +14,6 @@ export interface ScanReader {
    * Rejects when `image` cannot be decoded.
    */
   read(image: Uint8Array, kind: ScanKind, options?: ScanReadOptions): Promise<ScanReading>;
-  /** Releases the reader's threads. Unfinished reads reject. */
+  /** Releases the reader's processes. Unfinished reads reject. */
   close(): Promise<void>;
 }

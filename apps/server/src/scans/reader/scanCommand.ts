@@ -59,7 +59,7 @@ async function runScanCommand(): Promise<void> {
 
   const reader = createOcrScanReader();
   try {
-    // Reading a blank image starts the threads, so that `durationMs` excludes start-up.
+    // Reading a blank image starts the pool, so that `durationMs` excludes start-up.
     const blankImage = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'white' } })
       .png()
       .toBuffer();

@@ -7,7 +7,9 @@ import { VALUE_CONFIDENCES } from '../values/amountVotes.ts';
 import { probeLine, readAmount, type AmountField, type ProbedLine } from '../values/readAmount.ts';
 import { isNumeral } from './listRow.ts';
 
-const SCORE_FIELD: AmountField = { style: 'outlined', hasCaption: false, notations: ['grouped', 'plain'] };
+/** The flag before a Canyon score acts as a caption. */
+const SCORE_FIELD: AmountField = { style: 'outlined', hasCaption: true, notations: ['grouped', 'plain'] };
+const GROUPED_SCORE_PATTERN = /(?:^|\s)\d{1,3}(?:[.,] ?\d{3})+$/;
 const MIN_HUE_DIFFERENCE = 70;
 
 /** Finds the two scores of a results mail: a number on blue (own) level with a number on red (opponent). */
@@ -15,12 +17,12 @@ export async function readOutcome(engine: OcrEngine, page: Page): Promise<ScanOu
   const { image, lines, textHeight } = page;
   async function listNumerals(side: 'blue' | 'red'): Promise<ProbedLine[]> {
     const sideLines = lines.filter((line) => {
-      if (getHeight(line) < textHeight * 0.7 || getWidth(line) > getHeight(line) * 9) return false;
+      if (getHeight(line) < textHeight * 0.7 || getWidth(line) > getHeight(line) * 10) return false;
       const [red, , blue] = getSurroundingColor(image, line);
       return (side === 'blue' ? blue - red : red - blue) >= MIN_HUE_DIFFERENCE;
     });
     const probedLines = await Promise.all(sideLines.map((box) => probeLine(engine, image, box, SCORE_FIELD)));
-    return probedLines.filter(({ text }) => isNumeral(text));
+    return probedLines.filter(({ text }) => isNumeral(text) || GROUPED_SCORE_PATTERN.test(text));
   }
 
   const [ownLines, opponentLines] = await Promise.all([listNumerals('blue'), listNumerals('red')]);
@@ -30,7 +32,9 @@ export async function readOutcome(engine: OcrEngine, page: Page): Promise<ScanOu
       .map((opponent) => ({ own, opponent })),
   );
   // Warzone numbers and attendance whose `#` or `/` was misread have no group separator.
-  const groupedPair = pairs.find((candidate) => /\d[.,]\d{3}/.test(`${candidate.own.text} ${candidate.opponent.text}`));
+  const groupedPair = pairs.find((candidate) =>
+    Object.values(candidate).some(({ text }) => GROUPED_SCORE_PATTERN.test(text)),
+  );
   const pair = groupedPair ?? pairs.at(-1);
   if (pair === undefined) return null;
 

@@ -44,10 +44,16 @@ function isValueCandidate(line: Box, page: Page, field: AmountField): boolean {
   return isDigitSized && aspect <= 12 && Math.max(...color) - Math.min(...color) <= MAX_MAIL_CARD_CHROMA;
 }
 
+/** A long caption of a participant fills its line, and the value wraps. */
+function isWrappedCaption(text: string, field: AmountField): boolean {
+  if (!field.hasCaption || field.style !== 'solid' || getDigitCount(text.slice(-10)) >= 3) return false;
+  return text.endsWith(':') || findPowerLabel(text) !== null;
+}
+
 function holdsValue({ text }: ProbedLine, field: AmountField): boolean {
   if (!field.hasCaption) return isNumeral(text);
   if (DATE_OR_TIME_PATTERN.test(text) || text.startsWith('[')) return false;
-  return (parseAmountVote(text, field)?.value ?? 0) >= MIN_CAPTIONED_VALUE || findPowerLabel(text) !== null;
+  return (parseAmountVote(text, field)?.value ?? 0) >= MIN_CAPTIONED_VALUE || isWrappedCaption(text, field);
 }
 
 /** Returns the whole name in the rows of `line`, without whatever is left of `columnLeft`. */
@@ -130,7 +136,8 @@ export async function findStackedRows(engine: OcrEngine, page: Page, field: Amou
       if (nameBox === undefined) return [];
       const wrappedBox = field.style === 'solid' && field.hasCaption ? findWrappedValue(page, line) : undefined;
       if (wrappedBox === undefined) return [{ nameBox, valueLine: line }];
-      return [{ nameBox, captionLine: line, valueLine: await probeLine(engine, image, wrappedBox, field) }];
+      const valueLine = await probeLine(engine, image, wrappedBox, field);
+      return DATE_OR_TIME_PATTERN.test(valueLine.text) ? [] : [{ nameBox, captionLine: line, valueLine }];
     }),
   );
   // The line below a wrapped caption can also have been found as a value of its own.

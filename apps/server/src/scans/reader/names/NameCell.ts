@@ -40,7 +40,7 @@ export class NameCell {
     this.#addSpelling(text, language, confidence);
     if (language !== 'kor' && language !== 'ara') return;
     const name = cleanName(text);
-    const splicedNames = new Set(englishSpellings.map((english) => spliceLatinEnds(name, english.name, language)));
+    const splicedNames = new Set(englishSpellings.flatMap((english) => spliceLatinEnds(name, english.name, language)));
     for (const splicedName of splicedNames) {
       if (splicedName !== name) this.#addSpelling(splicedName, language, confidence);
     }

@@ -25,18 +25,23 @@ export function cleanName(text: string): string {
     .replace(/(?<=[\u3040-\uD7AF]) +| +(?=[\u3040-\uD7AF])/g, '');
 }
 
-/** The Korean and Arabic models read Latin letters as digits, so the ends of a mixed name come from `englishName`. */
-export function spliceLatinEnds(foreignName: string, englishName: string, language: ForeignLanguage): string {
+/**
+ * Returns `foreignName` with the characters before and after its own script taken from `englishName`, once by count
+ * and once by word. The Korean and Arabic models read Latin letters as digits.
+ */
+export function spliceLatinEnds(foreignName: string, englishName: string, language: ForeignLanguage): string[] {
   const characters = Array.from(foreignName);
   const start = characters.findIndex((character) => usesScript(character, language));
   const end = characters.findLastIndex((character) => usesScript(character, language)) + 1;
   const suffixLength = characters.length - end;
-  if (start === -1 || start + suffixLength > englishName.length) return foreignName;
-  return (
-    englishName.slice(0, start) +
-    characters.slice(start, end).join('') +
-    englishName.slice(englishName.length - suffixLength)
-  );
+  if (start === -1 || start + suffixLength === 0) return [];
+  const core = characters.slice(start, end).join('');
+  const firstWord = start === 0 ? '' : (/^\w*/.exec(englishName)?.[0] ?? '');
+  const lastWord = suffixLength === 0 ? '' : (/\w*$/.exec(englishName)?.[0] ?? '');
+  return [
+    englishName.slice(0, start) + core + englishName.slice(englishName.length - suffixLength),
+    firstWord + core + lastWord,
+  ];
 }
 
 export function isMatched(spellings: readonly Spelling[]): boolean {

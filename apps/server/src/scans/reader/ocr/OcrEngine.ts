@@ -9,7 +9,7 @@ export interface RecognizeOptions {
   readonly allowedCharacters?: string;
 }
 
-/** Recognises single lines on two English workers and one worker for each language group. They end with this thread. */
+/** Recognises single lines on two English workers and one worker for each language group. They end with the process. */
 export class OcrEngine {
   readonly #englishWorkers: readonly [OcrWorker, OcrWorker];
   readonly #foreignWorkers = new Map<Language, OcrWorker>();

@@ -8,6 +8,7 @@ interface ColumnRange {
 }
 
 const INK_THRESHOLD = 140;
+const MIN_SPACE_WIDTH = INK_TEXT_HEIGHT / 7;
 
 function listInkRows({ data, width, height }: Plane, x: number): number[] {
   const rows: number[] = [];
@@ -54,7 +55,7 @@ export function cropLastWord(ink: Plane): Plane {
     return left > 0 && remainingWidth >= 2.1 && remainingWidth <= 8;
   });
   const maxGapWidth = Math.max(...gaps.map(({ left, right }) => right - left));
-  const space = gaps.findLast(({ left, right }) => right - left >= maxGapWidth * 0.75);
+  const space = gaps.findLast(({ left, right }) => right - left >= Math.max(MIN_SPACE_WIDTH, maxGapWidth * 0.75));
   return space === undefined ? ink : cropColumns(ink, (space.left + space.right) / 2);
 }
 

@@ -20,7 +20,7 @@ export interface ImageSize {
 
 const SHARP_OPTIONS = { autoOrient: true, limitInputPixels: 50_000_000 };
 const MAX_INITIAL_PIXEL_COUNT = 2_500_000;
-const MAX_PIXEL_COUNT = 5_000_000;
+const MAX_PIXEL_COUNT = 4_000_000;
 /** The game scales its text with the shorter side of the screen. These bounds keep text 12 to 40 pixels high. */
 const MIN_WIDTH = 720;
 const MAX_SHORT_SIDE = 1080;

@@ -67,7 +67,8 @@ function parseInteger(text: string, { notations }: AmountFormat): AmountVote | u
   const digits = numeral.replace(/\D/g, '');
 
   const isPlain = numeral === digits;
-  const isGrouped = GROUPED_PATTERN.test(numeral);
+  // In `1 286,560`, the first digit can be a misread icon.
+  const isGrouped = GROUPED_PATTERN.test(numeral) && !/^\d+ .*[.,]/.test(numeral);
   if (!isWholeWord(numeral, text) || /^0./.test(digits) || (!isPlain && !isGrouped))
     return createVote(digits, WEIGHTS.malformed);
   if ((isPlain && notations.includes('plain')) || (isGrouped && notations.includes('grouped'))) {
