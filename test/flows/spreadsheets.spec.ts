@@ -20,7 +20,7 @@ test('a new alliance moves in from a sheet, and its export imports back unchange
   await phone.getButton('Import 2 players').click();
   await phone.getButton('Done').click();
 
-  await phone.openLink('/export');
+  await phone.getButton('Export', { exact: true }).click();
   const download = phone.page.waitForEvent('download');
   await phone.getButton('Export Members').click();
   const file = await readFile(await (await download).path());
@@ -54,7 +54,7 @@ test('an open grid does not overwrite what another officer saved', async ({ open
   expect(await readAmount(basil.id)).toBe(777);
 });
 
-test('edits on several VS days survive a restart and are saved together', async ({ openPhone }) => {
+test('edits on several VS days survive leaving the screen and are saved together', async ({ openPhone }) => {
   const phone = await openPhone('officer', '/records/vs');
   await phone.getField('Acorn').fill('8M');
   await phone.getField('Acorn').press('Enter');
@@ -64,7 +64,8 @@ test('edits on several VS days survive a restart and are saved together', async 
   await expect(phone.getButton('Save 3 changes')).toBeVisible();
 
   await phone.getButton('Back').click();
-  await phone.openLink('/records/vs');
+  await phone.getTab('Alliance').click();
+  await phone.getButton('VS points').click();
   await phone.getButton('Save 3 changes').click();
 
   await expect(phone.getField('Aurora B')).toHaveValue('9,000,000');

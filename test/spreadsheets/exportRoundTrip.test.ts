@@ -30,6 +30,7 @@ const AWKWARD_NAMES = [
   'a;b',
   '"Q", x',
   'a 5M',
+  '1. a',
 ];
 
 const amountArbitrary = fc.option(fc.oneof(fc.nat(999), fc.integer({ min: 0, max: MAX_AMOUNT })));

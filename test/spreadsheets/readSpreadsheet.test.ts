@@ -40,6 +40,7 @@ describe('text', () => {
         ['Ivo 7', '98,000,000'],
       ],
     ],
+    ['a numbered list', '1. Wren\n2. Ivo 7', [['Wren'], ['Ivo 7']]],
     ['names that end in digits', 'Ivo 7\nWren 2024', [['Ivo 7'], ['Wren 2024']]],
   ])('reads %s', async (_description, text, expectedRows) => {
     expect(await readRows({ text })).toEqual(expectedRows);
@@ -87,6 +88,12 @@ describe('XLSX', () => {
     const workbook = await createWorkbookFromXml('<row r="1"><c r="A1"><f>2*21</f><v>42</v></c></row>');
 
     expect(await readRows(createUpload(workbook))).toEqual([[42]]);
+  });
+
+  test('keeps a formula without a saved result as text, not as a blank', async () => {
+    const workbook = await createWorkbookFromXml('<row r="1"><c r="A1"><f>2*21</f><v></v></c></row>');
+
+    expect(await readRows(createUpload(workbook))).toEqual([['=2*21']]);
   });
 
   test('keeps a formula error as text, not as a blank', async () => {

@@ -8,6 +8,8 @@ const SAMPLE_LINE_COUNT = 50;
 /** `Orla 214.8M` or `Orla: 214,800,000`. The number in a name such as `Nim 42` is too short to match. */
 const NAME_AND_AMOUNT_PATTERN =
   /^(.{1,40}?)(?: ?[:=] ?| [-–] | +)(\d+(?:[.,]\d+)? ?[KMGB]|\d{1,3}(?:[.,]\d{3})+|\d{6,})$/i;
+/** `1. `, `2) `, `- ` or `• ` at the start of a line. */
+const LIST_MARKER_PATTERN = /^ *(?:\d{1,3}[.)]|[-*•]) +/gm;
 
 /** Splits CSV, TSV or a list from chat into rows. Reading stops one row after `MAX_ROW_COUNT`. */
 export function readDelimitedText(text: string): Row[] {
@@ -20,8 +22,10 @@ export function readDelimitedText(text: string): Row[] {
 
   const delimiter = DELIMITERS.find((candidate) => isCommon((line) => line.includes(candidate))) ?? ',';
   const isChatList = delimiter === ',' && isCommon((line) => isChatLine(line.trim()));
-  if (!isChatList) return parseRows(text, delimiter);
-  return text
+  const isBulleted = isCommon((line) => line.search(LIST_MARKER_PATTERN) === 0);
+  const bareText = isBulleted ? text.replace(LIST_MARKER_PATTERN, '') : text;
+  if (!isChatList) return parseRows(bareText, delimiter);
+  return bareText
     .split(/\r\n|\r|\n/, MAX_ROW_COUNT + 1)
     .map((line) => NAME_AND_AMOUNT_PATTERN.exec(line.trim())?.slice(1) ?? [line]);
 }

@@ -4,6 +4,9 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import mapValues from 'lodash/mapValues.js';
 import readXlsxFile from 'read-excel-file/node';
 
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]{0,100}?\bt=)"e"/g;
+const UNCALCULATED_CELL_PATTERN = /<c (r="\w+")(?: s="\d+")?(?: t="n")?><f>([^<]*)<\/f>(?:<v><\/v>|<v ?\/>)?<\/c>/g;
+
 /** Reads every worksheet. A formula gives the result that was saved with it. */
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   try {
@@ -28,12 +31,18 @@ function repackWorkbook(bytes: Uint8Array): Uint8Array {
       throw new Refusal('sheetUnpackedTooLarge', { limit: MAX_UNPACKED_MEGABYTES });
     },
   });
-  return zipSync(mapValues(entries, keepErrorCells), { level: 0 });
+  return zipSync(mapValues(entries, keepFailedFormulas), { level: 0 });
 }
 
-/** read-excel-file returns `#REF!` as a blank, which means "no record". As text, it is reported with its cell. */
-function keepErrorCells(xml: Uint8Array): Uint8Array {
-  return strToU8(strFromU8(xml).replace(/(<(?:\w+:)?c [^<>]{0,100}?\bt=)"e"/g, '$1"str"'));
+/**
+ * read-excel-file returns a blank, which means "no record", for an error such as `#REF!` and for a formula that was
+ * saved without its result. As text, each is reported with its cell.
+ */
+function keepFailedFormulas(bytes: Uint8Array): Uint8Array {
+  const xml = strFromU8(bytes)
+    .replace(ERROR_CELL_PATTERN, '$1"str"')
+    .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>=$2</v></c>');
+  return strToU8(xml);
 }
 
 function toCell(value: unknown): Cell {

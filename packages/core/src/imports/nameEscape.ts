@@ -9,7 +9,8 @@ const REINTERPRETED_PATTERNS = [
   /^[$€£(.]?\d[\d .,:/%)e+-]*(?:am|pm)?$/i,
   new RegExp(String.raw`^(?:${MONTH}[ -]?\d+|\d+[ -]?${MONTH})$`, 'i'),
   /^(?:true|false)$/i,
-  // What the import skips: a rank heading, a placeholder and a code fence
+  // What the import skips: a list marker, a rank heading, a placeholder and a code fence
+  /^(?:\d{1,3}[.)]|[*•]) /,
   /^(?:r[1-5]|:?[-–—]+:?|```.*)$/i,
 ];
 

@@ -15,6 +15,6 @@ export const exportsText = {
   delimiter: 'Separator',
   delimiters: { comma: 'Comma', semicolon: 'Semicolon' },
   delimiterHint: 'If Excel puts everything in one column, export again with the other separator.',
-  note: 'A blank cell means no record. Every file can be imported again.',
+  note: 'A blank cell means no record. You can edit a file and import it again.',
   nothing: 'Nothing recorded in this period',
 } as const;

@@ -1,6 +1,7 @@
 import { isScoreField } from '@alliance/core/imports/layout';
 import { listScoredEvents, type ScoredEvent } from '@alliance/core/imports/scoredEvents';
 import { t } from 'i18next';
+import Lock from 'lucide-react-native/icons/lock';
 import Swords from 'lucide-react-native/icons/swords';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -52,7 +53,14 @@ export const EventChoice = observer(function EventChoice({ draft }: { readonly d
             sections={[{ key: 'events', items: events }]}
             getKey={({ id }) => id}
             renderItem={(event) => (
-              <ListRow title={event.name} subtitle={describeEvent(event)} onPress={() => chooseEvent(event.id)} />
+              <ListRow
+                title={event.name}
+                subtitle={describeEvent(event)}
+                leading={
+                  <IconTile icon={event.isClosed ? Lock : Swords} color={event.isClosed ? 'textSecondary' : 'desert'} />
+                }
+                onPress={() => chooseEvent(event.id)}
+              />
             )}
             header={
               draft.hasDatedScores && (

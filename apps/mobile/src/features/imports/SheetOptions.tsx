@@ -1,9 +1,11 @@
 import { isPowerMetric } from '@alliance/core/contributions/metrics';
-import { listUndatedFields } from '@alliance/core/imports/layout';
-import { getWeekStart } from '@alliance/core/time/calendar';
+import { listUndatedFields, type DateOrder } from '@alliance/core/imports/layout';
+import { parseSheetDate } from '@alliance/core/imports/sheetDates';
+import { getWeekStart, type CalendarDate } from '@alliance/core/time/calendar';
 import { t } from 'i18next';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { formatDayAndMonth } from '../../i18n/formatTime.ts';
 import { ChoiceChips, SegmentedControl } from '../../ui/choices.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DateRow } from '../records/DateRow.tsx';
@@ -12,6 +14,13 @@ import { EventChoice } from './EventChoice.tsx';
 import type { ImportDraft } from './ImportDraft.ts';
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+
+/** `Day first · 1 Apr` */
+function describeDateOrder(dateOrder: DateOrder, exampleText: string, today: CalendarDate): string {
+  const example = parseSheetDate(exampleText, dateOrder, today);
+  const label = t(`imports.columns.dateOrders.${dateOrder}`);
+  return example.isValid ? `${label} · ${formatDayAndMonth(example.date)}` : label;
+}
 
 /** The questions that this sheet leaves open: which worksheet, which date and which event. */
 export const SheetOptions = observer(function SheetOptions({ draft }: { readonly draft: ImportDraft }): ReactElement {
@@ -35,7 +44,10 @@ export const SheetOptions = observer(function SheetOptions({ draft }: { readonly
         <Section title={dateOrderLabel}>
           <SegmentedControl
             label={dateOrderLabel}
-            options={DATE_ORDERS.map((value) => ({ value, label: t(`imports.columns.dateOrders.${value}`) }))}
+            options={DATE_ORDERS.map((value) => ({
+              value,
+              label: describeDateOrder(value, ambiguousDateText, draft.intent.today),
+            }))}
             value={layout.dateOrder}
             onChange={(dateOrder) => draft.update({ layout: { ...layout, dateOrder } })}
           />

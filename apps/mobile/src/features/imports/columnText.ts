@@ -32,12 +32,14 @@ export function getColumnDate({ dateText }: Column, layout: Layout, today: Calen
   return result?.isValid ? result.date : null;
 }
 
-/** `4 Jan · M` or `Tue`: how a column of amounts is read, apart from its field. */
+/** `4 Jan · millions` or `Tue`: how a column of amounts is read, apart from its field. */
 export function describeQualifiers(column: Column, layout: Layout, today: CalendarDate): string {
   if (!isValueField(column.field)) return '';
   const date = getColumnDate(column, layout, today);
   const { field, weekdayIndex, unit } = column;
   const weekday =
     field === 'vsDaily' && weekdayIndex !== null && formatWeekday(addDays(getWeekStart(today), weekdayIndex));
-  return [weekday, date && formatDayAndMonth(date), unit].filter(Boolean).join(' · ');
+  return [weekday, date && formatDayAndMonth(date), unit && t(`imports.columns.inUnits.${unit}`)]
+    .filter(Boolean)
+    .join(' · ');
 }

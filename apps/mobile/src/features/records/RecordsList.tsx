@@ -17,7 +17,7 @@ export function RecordsList({ period, rows, header, empty }: RecordsListProps): 
       renderItem={(row) => (
         <MemberRow
           member={row.member}
-          subtitle={getRowSubtitle({ ...row, value: row.countedValue }, period, false)}
+          subtitle={row.value === null && row.shortfall === 0 ? undefined : getRowSubtitle(row, period, false)}
           subtitleColor={row.shortfall > 0 ? 'danger' : undefined}
           trailing={
             row.countedValue === null ? (

@@ -31,7 +31,7 @@ export const recordsText = {
     short: '{{amount}} short',
     previousPower: 'Before: {{amount}}',
     previousWeek: 'Week before: {{amount}}',
-    sumOfDays: 'Days add up to {{amount}}',
+    sumOfDays: 'All days: {{amount}}',
   },
   weeklyTotalNote: 'A weekly total replaces the sum of the days. Leave it blank if you record each day.',
   entryNote: 'Blank means no record, and 0 is a recorded zero. You can type 48.3M.',
