@@ -1,0 +1,32 @@
+import type { Member } from '../members/tables.ts';
+import type { HeldEvent } from './heldEvents.ts';
+
+export interface Participation {
+  readonly recordedCount: number;
+  readonly heldCount: number;
+  /** `recordedCount` ÷ `heldCount`, or null when `heldCount` is 0. */
+  readonly ratio: number | null;
+}
+
+/** Returns whether `event` was held while `member` was in the alliance. A score proves it, also for imported history. */
+export function isCountedFor(event: HeldEvent, member: Member): boolean {
+  if (event.scoresByMemberId.has(member.id)) return true;
+  // A player who was imported as a former member has a tenure of no length.
+  return member.tenures.some(
+    ({ joinedAt, leftAt }) =>
+      joinedAt <= event.endsAt && (leftAt === null || (leftAt > event.startsAt && leftAt !== joinedAt)),
+  );
+}
+
+/** Counts each pair of an event and a member once. Pass one member for that member's own participation. */
+export function getParticipation(events: readonly HeldEvent[], members: readonly Member[]): Participation {
+  let recordedCount = 0;
+  let heldCount = 0;
+  for (const event of events) {
+    for (const member of members) {
+      if (event.scoresByMemberId.has(member.id)) recordedCount += 1;
+      if (isCountedFor(event, member)) heldCount += 1;
+    }
+  }
+  return { recordedCount, heldCount, ratio: heldCount === 0 ? null : recordedCount / heldCount };
+}
