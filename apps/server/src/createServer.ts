@@ -14,6 +14,7 @@ import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
 import { registerKudosReleaseJob } from './kudos/kudosReleaseJob.ts';
 import { registerKudosRoutes } from './kudos/kudosRoutes.ts';
+import { registerMemberRoutes } from './members/memberRoutes.ts';
 import type { ServerContext, ServerServices } from './serverContext.ts';
 import { registerSpreadsheetRoutes } from './spreadsheets/spreadsheetRoutes.ts';
 import { registerSocketRoute } from './sync/socketRoute.ts';
@@ -72,6 +73,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerAuthRoutes(app, context);
   registerUserRoutes(app, context);
   registerAllianceRoutes(app, context);
+  registerMemberRoutes(app, context);
   registerSyncRoutes(app, context);
   registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);

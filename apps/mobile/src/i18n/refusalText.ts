@@ -30,14 +30,18 @@ export const refusalText = {
   mailUnavailable: 'We couldn’t send the e-mail. Check the address and try again.',
 
   // Alliance and members
+  aliasTaken: '“{{alias}}” already means {{name}}. If they’re the same player, merge the two.',
   allianceFull: 'The member list is full at {{limit}}. Remove someone who has left first.',
   allianceHasOtherAccounts: 'Others still use this alliance. Make one of them R5 and leave instead.',
   alreadyInAlliance: 'You’re already in an alliance, or waiting to join one.',
+  bothHaveAccounts: 'Both have an account. If they’re the same player, unlink the unused one first.',
   invalidInviteCode: 'No alliance has that code. Ask an officer for the current one.',
   lastLeader: 'The alliance needs an R5 with an account. Promote someone first.',
   memberHasAccount: '{{name}} is already linked to another account.',
   memberInactive: '{{name}} is no longer in the alliance.',
   nameTaken: 'Another member is already called {{name}}.',
+  tooManyAliases: 'A member can have {{limit}} other names. Remove one first.',
+  tooManyNotes: 'A member can have {{limit}} notes. Delete one first.',
   tooManyJoinRequests: 'This alliance has too many people waiting. Ask an officer to clear the list.',
 
   // Attendance and Exercise

@@ -18,7 +18,7 @@ export const approveJoinRequest = defineCommand({
     requireOfficer(actor);
     const request = await records.getOrThrow(joinRequests, { id: joinRequestId });
     const member = await getMemberToLink(context, memberId, request.name);
-    await putActiveMember(records, { ...member, hasAccount: true });
+    await putActiveMember(context, { ...member, hasAccount: true });
     for (const link of await records.listBy(accountLinks, 'joinRequestId', joinRequestId)) {
       records.put(accountLinks, { ...link, joinRequestId: null, memberId });
     }

@@ -20,11 +20,12 @@ export const addMember = defineCommand({
   name: 'addMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema, rank: RankSchema }),
   getTypedText: ({ name }) => name,
-  async execute({ records, actor, currentTime }, { memberId, name, rank }) {
+  async execute(context, { memberId, name, rank }) {
+const { records, actor, currentTime } = context;
     requireOfficer(actor);
     if (rank !== 'R1') requireLeader(actor);
     if (await records.get(members, { id: memberId })) throw new Refusal('alreadyExists');
-    await putActiveMember(records, createMember({ id: memberId, name, rank }, currentTime));
+    await putActiveMember(context, createMember({ id: memberId, name, rank }, currentTime));
   },
 });
 
@@ -32,9 +33,10 @@ export const renameMember = defineCommand({
   name: 'renameMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
   getTypedText: ({ name }) => name,
-  async execute({ records, actor }, { memberId, name }) {
+  async execute(context, { memberId, name }) {
+const { records, actor } = context;
     requireSelfOrOfficer(actor, memberId);
-    await putActiveMember(records, applyRename(await getActiveMember(records, memberId), name));
+    await putActiveMember(context, applyRename(await getActiveMember(records, memberId), name));
   },
 });
 
@@ -42,11 +44,12 @@ export const setMemberRank = defineCommand({
   name: 'setMemberRank',
   mode: 'online',
   input: v.object({ memberId: IdSchema, rank: RankSchema }),
-  async execute({ records, actor }, { memberId, rank }) {
+  async execute(context, { memberId, rank }) {
+const { records, actor } = context;
     requireLeader(actor);
     const member = await getActiveMember(records, memberId);
     if (rank !== 'R5') await requireNotLastLeader(records, member);
-    records.put(members, { ...member, rank });
+    await putActiveMember(context, { ...member, rank });
   },
 });
 
@@ -65,11 +68,12 @@ export const restoreMember = defineCommand({
   name: 'restoreMember',
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
   getTypedText: ({ name }) => name,
-  async execute({ records, actor, currentTime }, { memberId, name }) {
+  async execute(context, { memberId, name }) {
+const { records, actor, currentTime } = context;
     requireOfficer(actor);
     const member = await records.getOrThrow(members, { id: memberId });
     if (member.status === 'active') return;
-    await putActiveMember(records, applyRename(applyReturn(member, currentTime), name));
+    await putActiveMember(context, applyRename(applyReturn(member, currentTime), name));
   },
 });
 

@@ -9,11 +9,11 @@ import type { Timestamp } from '../time/timestamp.ts';
 import { removeMemberFromUpcomingTrains } from '../train/trainWrites.ts';
 import { getNameKey } from './names.ts';
 import { isLeader, type Rank } from './ranks.ts';
-import { members, type Member } from './tables.ts';
+import { memberChanges, members, type Member } from './tables.ts';
 
 /** The game allows 100. The margin lets officers add arrivals before they remove leavers. */
 export const MAX_ACTIVE_MEMBER_COUNT = 150;
-const MAX_ALIAS_COUNT = 20;
+export const MAX_ALIAS_COUNT = 20;
 
 export function createMember(fields: { id: string; name: string; rank: Rank }, joinedAt: Timestamp): Member {
   return {
@@ -42,15 +42,32 @@ export function applyReturn(member: Member, joinedAt: Timestamp): Member {
   return { ...member, status: 'active', rank: 'R1', tenures: [...member.tenures, { joinedAt, leftAt: null }] };
 }
 
-/** Writes an active `member`, provided that its name is free and the alliance has room. */
-export async function putActiveMember(records: RecordStore, member: Member): Promise<void> {
+/** Writes an active `member`, provided that its name is free and the alliance has room, and logs a new name or rank. */
+export async function putActiveMember(context: WriteContext, member: Member): Promise<void> {
+  const { records } = context;
   const otherMembers = (await records.listBy(members, 'status', 'active')).filter(({ id }) => id !== member.id);
   const nameKey = getNameKey(member.name);
   if (otherMembers.some(({ name }) => getNameKey(name) === nameKey))
     throw new Refusal('nameTaken', { name: member.name });
   if (otherMembers.length >= MAX_ACTIVE_MEMBER_COUNT)
     throw new Refusal('allianceFull', { limit: MAX_ACTIVE_MEMBER_COUNT });
+  await putMemberChanges(context, member);
   records.put(members, member);
+}
+
+async function putMemberChanges({ records, currentTime }: WriteContext, member: Member): Promise<void> {
+  const storedMember = await records.get(members, { id: member.id });
+  for (const field of ['name', 'rank'] as const) {
+    if (!storedMember || storedMember[field] === member[field]) continue;
+    records.put(memberChanges, {
+      memberId: member.id,
+      changedAt: currentTime,
+      date: currentTime.slice(0, 10),
+      field,
+      previousValue: storedMember[field],
+      newValue: member[field],
+    });
+  }
 }
 
 /** Returns whether `member` is the only R5 with an account, without whom nobody could run the alliance. */

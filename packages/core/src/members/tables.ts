@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { defineTable } from '../records/table.ts';
+import { MergeConflictSchema } from './merge/schemas.ts';
 import { RankSchema } from './ranks.ts';
 
 const MemberSchema = v.object({
@@ -45,4 +46,56 @@ export const powerSnapshots = defineTable({
   indexFields: ['memberId', 'date'],
   readers: 'alliance',
   historyField: 'date',
+});
+
+const MemberChangeSchema = v.object({
+  memberId: v.string(),
+  changedAt: v.string(),
+  /** The UTC date of `changedAt`. */
+  date: v.string(),
+  field: v.picklist(['name', 'rank']),
+  previousValue: v.string(),
+  newValue: v.string(),
+});
+export type MemberChange = v.InferOutput<typeof MemberChangeSchema>;
+
+export const memberChanges = defineTable({
+  name: 'memberChanges',
+  schema: MemberChangeSchema,
+  keyFields: ['memberId', 'changedAt', 'field', 'newValue'],
+  indexFields: ['memberId'],
+  readers: 'alliance',
+  historyField: 'date',
+});
+
+const MemberNoteSchema = v.object({
+  id: v.string(),
+  memberId: v.string(),
+  authorId: v.string(),
+  text: v.string(),
+  createdAt: v.string(),
+});
+export type MemberNote = v.InferOutput<typeof MemberNoteSchema>;
+
+/** One record per note, so that two officers never overwrite each other. */
+export const memberNotes = defineTable({
+  name: 'memberNotes',
+  schema: MemberNoteSchema,
+  keyFields: ['id'],
+  indexFields: ['memberId'],
+  readers: 'officers',
+});
+
+/** Keeps the values that lost a conflict when a duplicate was merged into `memberId`. */
+export const memberMerges = defineTable({
+  name: 'memberMerges',
+  schema: v.object({
+    id: v.string(),
+    memberId: v.string(),
+    mergedAt: v.string(),
+    conflicts: v.array(MergeConflictSchema),
+  }),
+  keyFields: ['id'],
+  indexFields: ['memberId'],
+  readers: 'officers',
 });

@@ -6,7 +6,10 @@ import * as exerciseCommands from '../exercises/exerciseCommands.ts';
 import * as goalCommands from '../goals/goalCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
 import * as kudosCommands from '../kudos/kudosCommands.ts';
+import * as aliasCommands from '../members/aliasCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
+import * as mergeCommands from '../members/merge/mergeCommands.ts';
+import * as noteCommands from '../members/noteCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
 import * as notificationCommands from '../notifications/notificationCommands.ts';
 import * as shieldCommands from '../shields/shieldCommands.ts';
@@ -21,6 +24,7 @@ import * as trainCommands from '../train/trainCommands.ts';
 
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
+  ...Object.values(aliasCommands),
   ...Object.values(attendanceCommands),
   ...Object.values(contributionCommands),
   ...Object.values(exerciseCommands),
@@ -30,6 +34,8 @@ export const COMMANDS = [
   ...Object.values(kudosCommands),
   ...Object.values(matchCommands),
   ...Object.values(memberCommands),
+  ...Object.values(mergeCommands),
+  ...Object.values(noteCommands),
   ...Object.values(notificationCommands),
   ...Object.values(planCommands),
   ...Object.values(powerCommands),

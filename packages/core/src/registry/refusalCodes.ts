@@ -28,15 +28,19 @@ export const REFUSAL_CODES = [
   'mailUnavailable',
 
   // Alliance and members
+  'aliasTaken',
   'allianceFull',
   'allianceHasOtherAccounts',
   'alreadyInAlliance',
+  'bothHaveAccounts',
   'invalidInviteCode',
   'lastLeader',
   'memberHasAccount',
   'memberInactive',
   'nameTaken',
+  'tooManyAliases',
   'tooManyJoinRequests',
+  'tooManyNotes',
 
   // Attendance and Exercise
   'exerciseExists',

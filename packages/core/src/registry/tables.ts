@@ -4,7 +4,7 @@ import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { exercises } from '../exercises/tables.ts';
 import { goals } from '../goals/tables.ts';
 import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos/tables.ts';
-import { members, powerSnapshots } from '../members/tables.ts';
+import { memberChanges, memberMerges, memberNotes, members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
 import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
@@ -28,6 +28,9 @@ export const TABLES: readonly Table[] = [
   joinRequests,
   kudosCounts,
   kudosSenders,
+  memberChanges,
+  memberMerges,
+  memberNotes,
   members,
   minimums,
   mutedCategories,

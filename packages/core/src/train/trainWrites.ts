@@ -22,12 +22,12 @@ export function putTrainDay(records: RecordStore, day: TrainDay): void {
   else records.put(trainDays, day);
 }
 
-async function findTopCandidateId(records: RecordStore, date: CalendarDate): Promise<string | null> {
+export async function findTopCandidateId(records: RecordStore, date: CalendarDate): Promise<string | null> {
   return sortTallies(await records.listBy(trainTallies, 'date', date))[0]?.candidateId ?? null;
 }
 
 /** Returns `day` without `memberId` as its VIP or a candidate. Those who voted for that member may vote again. */
-async function removeFromVipSeat(records: RecordStore, day: TrainDay, memberId: string): Promise<TrainDay> {
+export async function removeFromVipSeat(records: RecordStore, day: TrainDay, memberId: string): Promise<TrainDay> {
   const { date } = day;
   const tally = await records.get(trainTallies, { date, candidateId: memberId });
   if (tally) records.delete(trainTallies, tally);
