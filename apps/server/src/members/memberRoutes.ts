@@ -8,7 +8,11 @@ import type { ServerContext } from '../serverContext.ts';
 import { writeAllianceAsMember } from '../sync/writeAlliance.ts';
 
 export function registerMemberRoutes(app: FastifyInstance, context: ServerContext): void {
-  const limitPreviews = createRateLimit(context.pool, { name: 'mergePreviewsByUser', requestCount: 60, windowMinutes: 10 });
+  const limitPreviews = createRateLimit(context.pool, {
+    name: 'mergePreviewsByUser',
+    requestCount: 60,
+    windowMinutes: 10,
+  });
 
   // A phone holds twelve weeks of history, and a conflict can be older. The lock gives the preview one consistent state.
   app.post('/alliances/:allianceId/merge-preview', async (request) => {

@@ -21,7 +21,7 @@ export const addMember = defineCommand({
   input: v.object({ memberId: IdSchema, name: MemberNameSchema, rank: RankSchema }),
   getTypedText: ({ name }) => name,
   async execute(context, { memberId, name, rank }) {
-const { records, actor, currentTime } = context;
+    const { records, actor, currentTime } = context;
     requireOfficer(actor);
     if (rank !== 'R1') requireLeader(actor);
     if (await records.get(members, { id: memberId })) throw new Refusal('alreadyExists');
@@ -34,7 +34,7 @@ export const renameMember = defineCommand({
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
   getTypedText: ({ name }) => name,
   async execute(context, { memberId, name }) {
-const { records, actor } = context;
+    const { records, actor } = context;
     requireSelfOrOfficer(actor, memberId);
     await putActiveMember(context, applyRename(await getActiveMember(records, memberId), name));
   },
@@ -45,7 +45,7 @@ export const setMemberRank = defineCommand({
   mode: 'online',
   input: v.object({ memberId: IdSchema, rank: RankSchema }),
   async execute(context, { memberId, rank }) {
-const { records, actor } = context;
+    const { records, actor } = context;
     requireLeader(actor);
     const member = await getActiveMember(records, memberId);
     if (rank !== 'R5') await requireNotLastLeader(records, member);
@@ -69,7 +69,7 @@ export const restoreMember = defineCommand({
   input: v.object({ memberId: IdSchema, name: MemberNameSchema }),
   getTypedText: ({ name }) => name,
   async execute(context, { memberId, name }) {
-const { records, actor, currentTime } = context;
+    const { records, actor, currentTime } = context;
     requireOfficer(actor);
     const member = await records.getOrThrow(members, { id: memberId });
     if (member.status === 'active') return;

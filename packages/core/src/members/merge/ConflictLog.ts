@@ -14,7 +14,12 @@ export class ConflictLog {
   }
 
   /** Returns `primaryAmount`, or `secondaryAmount` when the primary entry has no record. */
-  selectAmount(subject: Subject, date: CalendarDate, primaryAmount: number | null, secondaryAmount: number | null): number | null {
+  selectAmount(
+    subject: Subject,
+    date: CalendarDate,
+    primaryAmount: number | null,
+    secondaryAmount: number | null,
+  ): number | null {
     if (primaryAmount !== null && secondaryAmount !== null) this.add(subject, date, primaryAmount, secondaryAmount);
     return primaryAmount ?? secondaryAmount;
   }

@@ -37,7 +37,10 @@ function defineRule<TRecord extends StoredRecord>(
   return {
     table,
     resolve: ({ primary, secondary, surviving }, log) =>
-      resolve({ primary: parseRecord(primary), secondary: parseRecord(secondary), surviving: parseRecord(surviving) }, log),
+      resolve(
+        { primary: parseRecord(primary), secondary: parseRecord(secondary), surviving: parseRecord(surviving) },
+        log,
+      ),
   };
 }
 
@@ -49,7 +52,14 @@ function describeAnswer({ available }: { available: boolean }): 'available' | 'u
 const ATTENDANCE_PRIORITIES: Record<AttendanceStatus, number> = { played: 2, excused: 1, noShow: 0 };
 
 /** These hold an account's own choices, which officers may not read, so a collision is not logged. */
-const PRIVATE_TABLES: readonly Table[] = [busterDayMarks, goals, mutedCategories, phaseAlerts, shieldReminders, trainVotes];
+const PRIVATE_TABLES: readonly Table[] = [
+  busterDayMarks,
+  goals,
+  mutedCategories,
+  phaseAlerts,
+  shieldReminders,
+  trainVotes,
+];
 
 /** A table needs a rule here when its key names a member and has no `id` of its own. */
 export const COLLISION_RULES: readonly CollisionRule[] = [

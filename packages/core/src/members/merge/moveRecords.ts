@@ -11,7 +11,14 @@ import { COLLISION_RULES } from './collisionRules.ts';
 import type { ConflictLog } from './ConflictLog.ts';
 
 /** Large tables whose only member reference is the indexed `memberId`. Every other table is read whole. */
-export const MEMBER_INDEXED_TABLES: readonly Table[] = [attendanceMarks, donations, powerSnapshots, rosterSlots, scores, vsRecords];
+export const MEMBER_INDEXED_TABLES: readonly Table[] = [
+  attendanceMarks,
+  donations,
+  powerSnapshots,
+  rosterSlots,
+  scores,
+  vsRecords,
+];
 
 export interface RecordMove {
   readonly removedId: string;
@@ -28,7 +35,11 @@ function replaceMemberId(table: Table, record: StoredRecord, { removedId, surviv
 }
 
 /** Returns the records of `table` that refer to `memberId` in any field. */
-export async function listReferringRecords(records: RecordStore, table: Table, memberId: string): Promise<readonly StoredRecord[]> {
+export async function listReferringRecords(
+  records: RecordStore,
+  table: Table,
+  memberId: string,
+): Promise<readonly StoredRecord[]> {
   if (MEMBER_INDEXED_TABLES.includes(table)) return records.listBy(table, 'memberId', memberId);
   return (await records.list(table)).filter((record) => JSON.stringify(record).includes(`"${memberId}"`));
 }
@@ -47,7 +58,8 @@ async function moveTableRecords(records: RecordStore, table: Table, move: Record
   const survivorRecordsByKey = new Map(survivorRecords.map((record) => [getRecordKey(table, record), record]));
 
   // A record that keeps its key is written first, so that it cannot overwrite the outcome of a collision.
-  const hasMemberKey = (record: StoredRecord): boolean => table.keyFields.some((field) => record[field] === move.removedId);
+  const hasMemberKey = (record: StoredRecord): boolean =>
+    table.keyFields.some((field) => record[field] === move.removedId);
   for (const record of referringRecords.filter((candidate) => !hasMemberKey(candidate))) {
     records.put(table, replaceMemberId(table, record, move));
   }
@@ -60,7 +72,10 @@ async function moveTableRecords(records: RecordStore, table: Table, move: Record
       continue;
     }
     const rule = COLLISION_RULES.find((candidate) => candidate.table === table);
-    if (!rule) throw new Error(`Table ${table.name} has two records with key ${getRecordKey(table, movedRecord)} and no collision rule`);
+    if (!rule)
+      throw new Error(
+        `Table ${table.name} has two records with key ${getRecordKey(table, movedRecord)} and no collision rule`,
+      );
     const surviving = replaceMemberId(table, collidingRecord, move);
     const [primary, secondary] = move.isSurvivorPrimary ? [surviving, movedRecord] : [movedRecord, surviving];
     records.put(table, rule.resolve({ primary, secondary, surviving }, log));

@@ -55,7 +55,11 @@ async function repairPlans(records: RecordStore, memberId: string): Promise<void
 }
 
 /** A conductor is not the VIP of the same train. Added votes can change the leader until the train departs. */
-async function repairTrainDays({ records, currentTime }: WriteContext, memberId: string, log: ConflictLog): Promise<void> {
+async function repairTrainDays(
+  { records, currentTime }: WriteContext,
+  memberId: string,
+  log: ConflictLog,
+): Promise<void> {
   for (const day of await records.list(trainDays)) {
     const isConductor = day.conductorId === memberId;
     const holdsBothSeats = isConductor && (day.assignedVipId ?? day.topCandidateId) === memberId;
