@@ -136,6 +136,26 @@ describe('one column per date', () => {
   });
 });
 
+describe('when the officer set out to import one VS day', () => {
+  test.each([
+    ['VS points', 'vsDaily'],
+    ['Points', 'vsDaily'],
+    ['VS total', 'vsWeekly'],
+  ])('"%s" holds %s', (title, expectedField) => {
+    expect(listFields(detectRows([['Name', title]], 'VS', 'vsDaily'))).toEqual(['name', expectedField]);
+  });
+
+  test('dates a week apart still hold weekly totals', () => {
+    const layout = detectRows([['Name', '28 Dec', '4 Jan']], '', 'vsDaily');
+
+    expect(listFields(layout)).toEqual(['name', 'vsWeekly', 'vsWeekly']);
+  });
+});
+
+test('"Points" on a sheet named after a Storm holds the board that the officer set out to import', () => {
+  expect(listFields(detectRows([['Name', 'Points']], 'Canyon Storm', 'assist'))).toEqual(['name', 'assist']);
+});
+
 describe('without titles', () => {
   test('tells positions, names, ranks and amounts apart', () => {
     const rows = [

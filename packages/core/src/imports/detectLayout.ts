@@ -4,7 +4,7 @@ import times from 'lodash/times.js';
 import uniq from 'lodash/uniq.js';
 import { getWeekStart, type CalendarDate } from '../time/calendar.ts';
 import { detectUntitledColumns, fitsField } from './columnContents.ts';
-import { findColumnIndex, isValueField, type Column, type Layout, type ValueField } from './layout.ts';
+import { findColumnIndex, isScoreField, isValueField, type Column, type Layout, type ValueField } from './layout.ts';
 import { isAmountText } from './parseCells.ts';
 import { parseHeader, parseUnit, type Header } from './parseHeader.ts';
 import { getCellText, listColumnTexts, type Row, type Sheet } from './sheet.ts';
@@ -26,8 +26,8 @@ export function detectLayout(sheet: Sheet, options: DetectionOptions): Layout {
   const sampleRows = sheet.rows
     .slice(firstRowIndex, firstRowIndex + SAMPLE_ROW_COUNT)
     .filter((row) => !isSummaryRow(row));
-  const titleRows = sheet.rows.slice(0, headerRowIndex ?? 0);
-  const subject = findSubject(titleRows.flat().join(' ')) ?? findSubject(sheet.name) ?? options.subject;
+  const headerRow = sheet.rows[headerRowIndex ?? -1] ?? [];
+  const subject = getSubject(sheet, headerRowIndex, options.subject);
 
   const headers = readHeaders(sheet.rows, headerRowIndex);
   const titledColumns = headers.map((header, columnIndex) => {
@@ -35,13 +35,13 @@ export function detectLayout(sheet: Sheet, options: DetectionOptions): Layout {
     return fitsField(listColumnTexts(sampleRows, columnIndex), column.field) ? column : { ...column, field: null };
   });
   const columns = detectUntitledColumns(ignoreRepeatedColumns(titledColumns), sampleRows, {
-    headerRow: sheet.rows[headerRowIndex ?? -1] ?? [],
+    headerRow,
     subject,
   });
 
   const dateTexts = listDateTexts(sheet, { headerRowIndex, columns });
   const layout = { headerRowIndex, columns, dateOrder: inferDateOrder(dateTexts) };
-  return detectDailyVsColumns(layout, dateTexts, options.today);
+  return detectDailyVsColumns(layout, { headerRow, dateTexts }, options);
 }
 
 /** Returns the index of the sheet that looks most like a table of members. */
@@ -61,6 +61,22 @@ export function listDateTexts(sheet: Sheet, layout: Omit<Layout, 'dateOrder'>): 
   const headerDates = layout.columns.flatMap(({ field, dateText }) => (field && dateText ? [dateText] : []));
   const dataRows = sheet.rows.slice((layout.headerRowIndex ?? -1) + 1);
   return uniq([...headerDates, ...listColumnTexts(dataRows, findColumnIndex(layout, 'date'))]);
+}
+
+/** What the sheet says about itself comes first. VS points count as weekly until `detectDailyVsColumns` decides. */
+function getSubject(
+  sheet: Sheet,
+  headerRowIndex: number | null,
+  intendedSubject: ValueField | null,
+): ValueField | null {
+  const heading = sheet.rows
+    .slice(0, headerRowIndex ?? 0)
+    .flat()
+    .join(' ');
+  const sheetSubject = findSubject(heading) ?? findSubject(sheet.name);
+  // The name of a Storm does not say which of its boards the sheet holds.
+  if (isScoreField(sheetSubject) && isScoreField(intendedSubject)) return intendedSubject;
+  return sheetSubject ?? (intendedSubject === 'vsDaily' ? 'vsWeekly' : intendedSubject);
 }
 
 function isSummaryRow(row: Row): boolean {
@@ -137,20 +153,26 @@ function ignoreRepeatedColumns(columns: readonly Column[]): Column[] {
   );
 }
 
-/** VS points under several dates of one week are daily points, not weekly totals. */
-function detectDailyVsColumns(layout: Layout, dateTexts: readonly string[], today: CalendarDate): Layout {
+/** VS points are daily when several of their dates are in one week, or when the officer set out to import one day. */
+function detectDailyVsColumns(
+  layout: Layout,
+  { headerRow, dateTexts }: { headerRow: Row; dateTexts: readonly string[] },
+  { today, subject }: DetectionOptions,
+): Layout {
+  if (findColumnIndex(layout, 'vsDaily') !== -1) return layout;
   const dates = uniq(
     dateTexts.flatMap((text) => {
       const result = parseSheetDate(text, layout.dateOrder, today);
       return result.isValid ? [result.date] : [];
     }),
   );
-  const isDaily = uniq(dates.map(getWeekStart)).length < dates.length && findColumnIndex(layout, 'vsDaily') === -1;
-  if (!isDaily) return layout;
+  const hasDailyDates = uniq(dates.map(getWeekStart)).length < dates.length;
+  const isSingleDay = subject === 'vsDaily' && dates.length <= 1;
   const hasDateColumn = findColumnIndex(layout, 'date') !== -1;
-  const columns = layout.columns.map((column): Column => {
+  const columns = layout.columns.map((column, columnIndex): Column => {
+    if (column.field !== 'vsWeekly' || /week|total/i.test(getCellText(headerRow[columnIndex]))) return column;
     const isDated = hasDateColumn || column.dateText !== null;
-    return column.field === 'vsWeekly' && isDated ? { ...column, field: 'vsDaily' } : column;
+    return isSingleDay || (hasDailyDates && isDated) ? { ...column, field: 'vsDaily' } : column;
   });
   return { ...layout, columns };
 }

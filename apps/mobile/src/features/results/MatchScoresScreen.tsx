@@ -11,6 +11,7 @@ import { Footnote } from '../../ui/Section.tsx';
 import { DraftBanner } from '../scores/DraftBanner.tsx';
 import { ScoreEntrySection } from '../scores/ScoreEntrySection.tsx';
 import { useScoreDraft } from '../scores/useScoreDraft.ts';
+import { ImportScoresButton } from '../imports/ImportScoresButton.tsx';
 import { ErrorBanner } from '../shared/ErrorBanner.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import type { MatchProps } from '../storms/MatchRoute.tsx';
@@ -65,6 +66,7 @@ export const MatchScoresScreen = observer(function MatchScoresScreen({ match }: 
           example={isCanyon ? '14.6M' : '1.9M'}
         />
         {isCanyon && category === 'total' && <Footnote>{t('results.scores.totalHint')}</Footnote>}
+        <ImportScoresButton eventId={match.id} category={category} />
       </ScrollArea>
       <Footer>
         <ErrorBanner message={draft.errorMessage} />
