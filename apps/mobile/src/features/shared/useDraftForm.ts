@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import isEmpty from 'lodash/isEmpty.js';
 import pickBy from 'lodash/pickBy.js';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 import { useAlliance } from '../shell/contexts.ts';
@@ -32,24 +33,23 @@ export function useDraftForm<TValues extends TextValues, TOutput>(
   const [initialValues] = useState<TValues>({ ...storedValues, ...editedFields });
   const form = useForm({ resolver: valibotResolver(schema), values: initialValues });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback({ values }) {
-          const draftFields = drafts.get(draftKey, EditedFieldsSchema) ?? {};
-          const isEdited = (value: string, name: string): boolean =>
-            name in draftFields || value !== initialValues[name];
-          drafts.set(draftKey, pickBy(values, isEdited));
-        },
-      }),
-    [form, drafts, draftKey, initialValues],
+  const keepFields = useCallback(
+    (fields: TextValues) => drafts.set(draftKey, { ...drafts.get(draftKey, EditedFieldsSchema), ...fields }),
+    [drafts, draftKey],
   );
 
-  return {
-    form,
-    editedFields,
-    keepFields: (fields) => drafts.set(draftKey, { ...editedFields, ...fields }),
-    clearDraft: () => drafts.delete(draftKey),
-  };
+  useEffect(() => {
+    let previousValues: TextValues = initialValues;
+    return form.subscribe({
+      formState: { values: true },
+      // The callback also runs after a submit, which must not write a cleared draft again.
+      callback({ values }) {
+        const changedFields = pickBy<string>(values, (value, name) => value !== previousValues[name]);
+        previousValues = { ...values };
+        if (!isEmpty(changedFields)) keepFields(changedFields);
+      },
+    });
+  }, [form, keepFields, initialValues]);
+
+  return { form, editedFields, keepFields, clearDraft: () => drafts.delete(draftKey) };
 }

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { MemberRoute } from '../../../../../features/members/MemberRoute.tsx';
+import { MemberTimeOffScreen } from '../../../../../features/timeOff/TimeOffScreens.tsx';
+
+export default function Route(): ReactElement {
+  return <MemberRoute screen={MemberTimeOffScreen} />;
+}
