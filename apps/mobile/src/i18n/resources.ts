@@ -1,6 +1,7 @@
 import { allianceText } from '../features/alliance/text.ts';
 import { authText } from '../features/auth/text.ts';
 import { eventsText } from '../features/events/text.ts';
+import { exercisesText } from '../features/exercises/text.ts';
 import { membersText } from '../features/members/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
@@ -14,6 +15,7 @@ import { recordsText } from '../features/records/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { statsText } from '../features/stats/text.ts';
 import { stormsText } from '../features/storms/text.ts';
+import { timeOffText } from '../features/timeOff/text.ts';
 import { commandText } from './commandText.ts';
 import { commonText, timeText, timeZonesText } from './commonText.ts';
 import { refusalText } from './refusalText.ts';
@@ -25,6 +27,7 @@ export const translation = {
   commands: commandText,
   common: commonText,
   events: eventsText,
+  exercises: exercisesText,
   members: membersText,
   onboarding: onboardingText,
   plans: plansText,
@@ -40,6 +43,7 @@ export const translation = {
   stats: statsText,
   storms: stormsText,
   time: timeText,
+  timeOff: timeOffText,
   timeZones: timeZonesText,
   validation: validationText,
 } as const;

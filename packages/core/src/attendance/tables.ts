@@ -37,5 +37,4 @@ export const timeOffPeriods = defineTable({
   keyFields: ['memberId', 'id'],
   indexFields: ['memberId'],
   readers: 'ownerAndOfficers',
-  historyField: 'endDate',
 });

@@ -2,16 +2,17 @@ import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { allianceProfiles } from '../alliance/tables.ts';
 import type { RecordStore, RecordView } from '../records/recordStore.ts';
-import type { StormMatch } from '../storms/tables.ts';
+import { rosterSlots, stormMatches, type StormMatch } from '../storms/tables.ts';
 import { createOptionalLineSchema } from '../text/textSchema.ts';
 import { DateSchema, getDaysBetween, type CalendarDate } from '../time/calendar.ts';
 import { DEFAULT_RESET_TIME, getGameDay } from '../time/gameTime.ts';
+import type { Timestamp } from '../time/timestamp.ts';
 import { timeOffPeriods, type TimeOff } from './tables.ts';
 
-export const MAX_TIME_OFF_REASON_LENGTH = 140;
-export const MAX_TIME_OFF_DAY_COUNT = 180;
+const MAX_TIME_OFF_REASON_LENGTH = 140;
+const MAX_TIME_OFF_DAY_COUNT = 180;
 
-type DateRange = Pick<TimeOff, 'startDate' | 'endDate'>;
+export type DateRange = Pick<TimeOff, 'startDate' | 'endDate'>;
 
 /** Counts the first and the last day. */
 export function getDayCount({ startDate, endDate }: DateRange): number {
@@ -44,21 +45,49 @@ export function findOverlappingTimeOff(
   );
 }
 
-/** Returns the member's periods, earliest first. Only that member's phone and officers' phones hold them. */
-export function listTimeOff(view: RecordView, memberId: string): TimeOff[] {
-  return sortBy(view.listBy(timeOffPeriods, 'memberId', memberId), 'startDate');
+function includesDate({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
+  return startDate <= date && date <= endDate;
 }
 
-/** Returns the member's period that includes the game day `date`. */
+function getMatchDay(view: RecordView, match: StormMatch): CalendarDate {
+  return getGameDay(match.startsAt, view.get(allianceProfiles, {})?.resetTime ?? DEFAULT_RESET_TIME);
+}
+
+/** Groups `periods` around the game day `today`. Past periods come latest first, and the others earliest first. */
+export function groupTimeOff(
+  periods: readonly TimeOff[],
+  today: CalendarDate,
+): Record<'current' | 'upcoming' | 'past', TimeOff[]> {
+  const sortedPeriods = sortBy(periods, ['startDate', 'endDate']);
+  return {
+    current: sortedPeriods.filter((period) => includesDate(period, today)),
+    upcoming: sortedPeriods.filter(({ startDate }) => startDate > today),
+    past: sortedPeriods.filter(({ endDate }) => endDate < today).reverse(),
+  };
+}
+
+/** Returns the member's period that includes the game day `date`. Only that member and officers hold the periods. */
 export function findTimeOff(view: RecordView, memberId: string, date: CalendarDate): TimeOff | undefined {
-  return view
-    .listBy(timeOffPeriods, 'memberId', memberId)
-    .find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+  return view.listBy(timeOffPeriods, 'memberId', memberId).find((period) => includesDate(period, date));
 }
 
 export function findMatchTimeOff(view: RecordView, match: StormMatch, memberId: string): TimeOff | undefined {
-  const resetTime = view.get(allianceProfiles, {})?.resetTime ?? DEFAULT_RESET_TIME;
-  return findTimeOff(view, memberId, getGameDay(match.startsAt, resetTime));
+  return findTimeOff(view, memberId, getMatchDay(view, match));
+}
+
+/** Returns the upcoming matches in `range` for which the member is rostered and has not withdrawn, earliest first. */
+export function listRosterConflicts(
+  view: RecordView,
+  memberId: string,
+  range: DateRange,
+  currentTime: Timestamp,
+): StormMatch[] {
+  const conflictingMatches = view
+    .listBy(rosterSlots, 'memberId', memberId)
+    .filter(({ hasWithdrawn }) => !hasWithdrawn)
+    .flatMap(({ matchId }) => view.get(stormMatches, { id: matchId }) ?? [])
+    .filter((match) => match.startsAt > currentTime && includesDate(range, getMatchDay(view, match)));
+  return sortBy(conflictingMatches, 'startsAt');
 }
 
 export async function deleteMemberTimeOff(records: RecordStore, memberId: string): Promise<void> {

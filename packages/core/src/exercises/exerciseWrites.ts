@@ -11,7 +11,7 @@ import { DateSchema, getWeekStart } from '../time/calendar.ts';
 import { getGameDay } from '../time/gameTime.ts';
 import { exercises, type Exercise } from './tables.ts';
 
-export const MAX_EXERCISE_NOTES_LENGTH = 500;
+const MAX_EXERCISE_NOTES_LENGTH = 500;
 export const EXERCISE_CATEGORIES: readonly ScoreCategory[] = ['damage'];
 
 export const ExerciseDetailsSchema = v.object({

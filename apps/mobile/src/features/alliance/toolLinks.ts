@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -23,6 +24,7 @@ export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('records.titles.power'), icon: Zap, color: 'accent', href: '/records/power' },
   { getLabel: () => t('records.titles.vs'), icon: Trophy, color: 'success', href: '/records/vs' },
   { getLabel: () => t('records.titles.donations'), icon: HandCoins, color: 'shield', href: '/records/donations' },
+  { getLabel: () => t('timeOff.title'), icon: CalendarOff, color: 'desert', href: '/time-off' },
   { getLabel: () => t('settings.title'), icon: CircleUserRound, color: 'textSecondary', href: '/settings' },
 ];
 

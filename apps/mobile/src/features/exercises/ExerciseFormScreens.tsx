@@ -22,7 +22,9 @@ export function NewExerciseScreen(): ReactElement {
   if (!v.is(ExerciseKindSchema, kind)) return <NotFoundScreen />;
   return (
     <OfficersOnly>
-      <ScreenFrame header={<StackHeader title={t(`exercises.kinds.${kind}`)} subtitle={t('exercises.form.newSubtitle')} />}>
+      <ScreenFrame
+        header={<StackHeader title={t(`exercises.kinds.${kind}`)} subtitle={t('exercises.form.newSubtitle')} />}
+      >
         <ExerciseForm key={`${kind}${formKey}`} kind={kind} onDiscard={remountForm} />
       </ScreenFrame>
     </OfficersOnly>
@@ -34,7 +36,9 @@ export function EditExerciseScreen({ exercise }: ExerciseProps): ReactElement {
   const [formKey, remountForm] = useRemountKey();
   return (
     <OfficersOnly>
-      <ScreenFrame header={<StackHeader title={t(`exercises.kinds.${kind}`)} subtitle={t('exercises.form.editSubtitle')} />}>
+      <ScreenFrame
+        header={<StackHeader title={t(`exercises.kinds.${kind}`)} subtitle={t('exercises.form.editSubtitle')} />}
+      >
         <HistoryGate from={week} isPadded>
           <ExerciseForm key={formKey} kind={kind} exercise={exercise} onDiscard={remountForm} />
         </HistoryGate>

@@ -21,7 +21,8 @@ export const ExerciseHero = observer(function ExerciseHero({
 }: ExerciseProps & { readonly ranking: EventRanking }): ReactElement {
   const { view } = useAlliance();
   const { id, kind, tier } = exercise;
-  const isPending = view.isPending(exercises, exercise) || view.hasPendingChange(scores, ({ eventId }) => eventId === id);
+  const isPending =
+    view.isPending(exercises, exercise) || view.hasPendingChange(scores, ({ eventId }) => eventId === id);
   return (
     <HeroCard color="shield">
       <Row justify="space-between" wraps>

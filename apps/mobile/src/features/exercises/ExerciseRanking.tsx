@@ -50,7 +50,12 @@ export const ExerciseRanking = observer(function ExerciseRanking({ exercise }: E
     <SectionedList<DamageEntry>
       sections={[
         { key: 'ranked', title: t('scores.ranking'), trailing: ranking.entries.length, items: ranking.entries },
-        { key: 'unrecorded', title: t('common.noRecord'), trailing: unrecordedEntries.length, items: unrecordedEntries },
+        {
+          key: 'unrecorded',
+          title: t('common.noRecord'),
+          trailing: unrecordedEntries.length,
+          items: unrecordedEntries,
+        },
       ]}
       getKey={({ member }) => member.id}
       renderItem={(entry) => <DamageRow entry={entry} previousExercise={previousExercise} />}

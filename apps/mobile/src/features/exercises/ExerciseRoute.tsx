@@ -18,6 +18,7 @@ export const ExerciseRoute = observer(function ExerciseRoute({
 }): ReactElement {
   const { exerciseId } = useLocalSearchParams<{ exerciseId: string }>();
   const exercise = useAlliance().view.get(exercises, { id: exerciseId });
-  if (!exercise) return <NotFoundScreen title={t('exercises.deleted.title')} message={t('exercises.deleted.message')} />;
+  if (!exercise)
+    return <NotFoundScreen title={t('exercises.deleted.title')} message={t('exercises.deleted.message')} />;
   return <ExerciseComponent exercise={exercise} />;
 });

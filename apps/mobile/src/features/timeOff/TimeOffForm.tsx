@@ -78,7 +78,11 @@ export const TimeOffForm = observer(function TimeOffForm({ member, period }: Tim
           detail={dayCount > 0 ? t('timeOff.dayCount', { count: dayCount }) : undefined}
         />
         {conflictTitles !== '' && (
-          <Banner icon={TriangleAlert} color="accent" message={t('timeOff.form.conflict', { matches: conflictTitles })} />
+          <Banner
+            icon={TriangleAlert}
+            color="accent"
+            message={t('timeOff.form.conflict', { matches: conflictTitles })}
+          />
         )}
         <FormTextField
           control={control}

@@ -15,7 +15,11 @@ interface TimeOffFrameProps extends MemberProps {
 }
 
 /** A screen that shows `children` only to `member` and to officers. */
-export const TimeOffFrame = observer(function TimeOffFrame({ member, title, children }: TimeOffFrameProps): ReactElement {
+export const TimeOffFrame = observer(function TimeOffFrame({
+  member,
+  title,
+  children,
+}: TimeOffFrameProps): ReactElement {
   const { actor, isOfficer } = useAlliance();
   const { id, name } = member;
   return (
