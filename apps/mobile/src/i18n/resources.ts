@@ -12,8 +12,10 @@ import { plansText } from '../features/plans/text.ts';
 import { exportsText } from '../features/exports/text.ts';
 import { importsText } from '../features/imports/text.ts';
 import { recordsText } from '../features/records/text.ts';
+import { rosterText } from '../features/roster/text.ts';
 import { shellText } from '../features/shell/text.ts';
 import { statsText } from '../features/stats/text.ts';
+import { signupsText } from '../features/signups/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { timeOffText } from '../features/timeOff/text.ts';
 import { commandText } from './commandText.ts';
@@ -39,7 +41,9 @@ export const translation = {
   results: resultsText,
   scores: scoresText,
   settings: settingsText,
+  roster: rosterText,
   shell: shellText,
+  signups: signupsText,
   stats: statsText,
   storms: stormsText,
   time: timeText,

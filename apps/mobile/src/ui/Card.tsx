@@ -34,12 +34,31 @@ export function RowGroup({ children }: { readonly children: ReactNode }): ReactE
   );
 }
 
+interface CardSliceProps {
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly children: ReactNode;
+}
+
+/** One row of a card whose rows are laid out by a list. */
+export function CardSlice({ isFirst, isLast, children }: CardSliceProps): ReactElement {
+  return (
+    <View style={[styles.slice, isFirst && styles.firstSlice, isLast && styles.lastSlice]}>
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 
 const styles = StyleSheet.create({
   surface: { backgroundColor: colors.surface, borderRadius: radii.card, overflow: 'hidden' },
+  slice: { backgroundColor: colors.surface, overflow: 'hidden' },
+  firstSlice: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  lastSlice: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   padded: { padding: spacing.screen, gap: spacing.card },
   divider: { height: 1, marginLeft: spacing.screen, backgroundColor: getTint('border', 0.7) },
 });

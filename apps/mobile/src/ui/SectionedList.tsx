@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from './Card.tsx';
+import { CardSlice } from './Card.tsx';
 import { Column } from './layout.tsx';
 import { useScrollProps } from './Screen.tsx';
 import { SectionHeader } from './Section.tsx';
-import { colors, radii, spacing } from './theme.ts';
+import { spacing } from './theme.ts';
 
 export interface ListSection<TItem> {
   readonly key: string;
@@ -64,9 +64,10 @@ export function SectionedList<TItem>({
       );
     }
     return (
-      <View style={[styles.item, cell.isFirst && styles.firstItem, cell.isLast && styles.lastItem]}>
-        {!cell.isFirst && <Divider />}
-        {renderItem(cell.item, cell.index)}
+      <View style={cell.isLast && styles.lastItem}>
+        <CardSlice isFirst={cell.isFirst} isLast={cell.isLast}>
+          {renderItem(cell.item, cell.index)}
+        </CardSlice>
       </View>
     );
   }
@@ -92,7 +93,5 @@ export function SectionedList<TItem>({
 const styles = StyleSheet.create({
   listHeader: { paddingBottom: spacing.card },
   sectionHeader: { paddingBottom: spacing.small },
-  item: { backgroundColor: colors.surface, overflow: 'hidden' },
-  firstItem: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastItem: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card, marginBottom: spacing.card },
+  lastItem: { paddingBottom: spacing.card },
 });

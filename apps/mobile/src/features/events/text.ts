@@ -1,3 +1,22 @@
 export const eventsText = {
   title: 'Events',
+  add: 'Add an event',
+  scheduleStorm: 'Schedule a match',
+  filter: 'Event type',
+  filters: { all: 'All', desert: 'Desert', canyon: 'Canyon' },
+  sections: { today: 'Today', thisWeek: 'This week', nextWeek: 'Next week', later: 'Later', past: 'Results' },
+  signupCount: '{{count}} of {{limit}}',
+  signupSurplus: '{{count}} available',
+  rosterCount_zero: '{{starterCount}} starters',
+  rosterCount_one: '{{starterCount}} + {{count}} sub',
+  rosterCount_other: '{{starterCount}} + {{count}} subs',
+  noResult: '{{day}} · no result yet',
+  finalScore: '{{day}} · {{ownScore}} – {{opponentScore}}',
+  record: 'Record',
+  recordResult: 'Record the result of {{match}}',
+  empty: {
+    title: 'No events yet',
+    officerMessage: 'Schedule a match and your members can sign up right away.',
+    memberMessage: 'When an officer schedules one, it shows up here and in My Hub.',
+  },
 } as const;

@@ -9,12 +9,13 @@ import { StackHeader } from '../../ui/headers.tsx';
 import { ScreenFrame } from '../../ui/Screen.tsx';
 import { HistoryGate } from '../shared/HistoryGate.tsx';
 import { useAlliance } from '../shell/contexts.ts';
+import { MatchMenuButton } from './MatchMenuButton.tsx';
 import type { MatchProps } from './MatchRoute.tsx';
 import { MATCH_TABS } from './matchTabs.ts';
 import { getMatchTitle } from './matchTitles.ts';
 
 export const MatchScreen = observer(function MatchScreen({ match }: MatchProps): ReactElement {
-  const { clock, profile } = useAlliance();
+  const { clock, profile, isOfficer } = useAlliance();
   const currentTime = clock.observeMinute();
   const state = getMatchState(match, currentTime);
   // The tab stays put when the state changes while the screen is open.
@@ -29,6 +30,7 @@ export const MatchScreen = observer(function MatchScreen({ match }: MatchProps):
       <StackHeader
         title={getMatchTitle(match)}
         subtitle={`${t(`storms.states.${state}`)} · ${formatEventTime(match.startsAt, currentTime, profile.resetTime)}`}
+        action={isOfficer && !match.isClosed && <MatchMenuButton match={match} />}
       />
       <SegmentedControl
         label={t('storms.tabs.label')}

@@ -1,6 +1,8 @@
 import type { MatchState } from '@alliance/core/storms/matchState';
 import type { ComponentType } from 'react';
 import { ResultsTab } from '../results/ResultsTab.tsx';
+import { RosterTab } from '../roster/RosterTab.tsx';
+import { SignupsTab } from '../signups/SignupsTab.tsx';
 import type { MatchProps } from './MatchRoute.tsx';
 
 interface MatchTab {
@@ -14,5 +16,7 @@ interface MatchTab {
 
 /** In display order. */
 export const MATCH_TABS: readonly MatchTab[] = [
+  { name: 'signups', Content: SignupsTab, defaultStates: ['draft', 'signup'] },
+  { name: 'roster', Content: RosterTab, defaultStates: ['rostered'] },
   { name: 'results', Content: ResultsTab, defaultStates: ['review', 'closed'] },
 ];

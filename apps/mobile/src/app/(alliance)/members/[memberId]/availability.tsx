@@ -1,0 +1,1 @@
+export { StandingAvailabilityScreen as default } from '../../../../features/signups/StandingAvailabilityScreen.tsx';
