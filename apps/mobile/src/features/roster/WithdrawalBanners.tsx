@@ -18,7 +18,7 @@ export const WithdrawalBanners = observer(function WithdrawalBanners({ match }: 
   const withdrawnSlots = view.listBy(rosterSlots, 'matchId', match.id).filter((slot) => slot.hasWithdrawn);
   return withdrawnSlots.map(({ matchId, memberId }) => {
     const name = view.get(members, { id: memberId })?.name ?? t('common.formerMember');
-    const replacement = findBestReplacement(view, match)?.member;
+    const replacement = findBestReplacement(view, match, memberId)?.member;
     if (!replacement)
       return (
         <Banner
