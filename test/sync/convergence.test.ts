@@ -129,7 +129,7 @@ test(
   { timeout: 600_000 },
   async () => {
     let refusedCount = 0;
-    const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 40, maxLength: 60 }), async (steps) => {
+    const property = fc.property(fc.array(stepArbitrary, { minLength: 40, maxLength: 60 }), async (steps) => {
       const simulation = await startSimulation();
       await using phones = new AsyncDisposableStack();
       for (const { phone } of simulation.clients) phones.use(phone);

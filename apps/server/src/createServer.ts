@@ -9,6 +9,7 @@ import { registerUserRoutes } from './accounts/userRoutes.ts';
 import { registerAuthRoutes } from './auth/authRoutes.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { registerConnectionDraining } from './http/connectionDraining.ts';
 import { registerErrorHandlers } from './http/errorHandlers.ts';
 import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
@@ -65,6 +66,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await app.register(compress, { globalDecompression: false });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   registerErrorHandlers(app);
+  registerConnectionDraining(app);
 
   app.get('/health', async () => {
     await sql`select 1`.execute(database);

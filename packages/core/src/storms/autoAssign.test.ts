@@ -47,7 +47,7 @@ test('ranks a member without a reading below one with a power of zero', () => {
   expect(proposeRoster([withoutReading, withZero], 'hero').starters).toEqual([withZero, withoutReading]);
 });
 
-test('lists every candidate once, in descending power', () => {
+test('lists every candidate once, in descending power', async () => {
   const property = fc.property(fc.array(fc.nat(50), { maxLength: 60, size: 'max' }), (powers) => {
     const proposal = proposeRoster(
       powers.map((heroPower) => createCandidate({ heroPower })),
@@ -59,5 +59,5 @@ test('lists every candidate once, in descending power', () => {
     );
     expect(proposedPowers).toEqual([...powers].sort((first, second) => second - first));
   });
-  fc.assert(property, { seed: 1 });
+  await fc.assert(property, { seed: 1 });
 });
