@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { members } from '@alliance/core/members/tables';
 import { proposeAssignments } from '@alliance/core/plans/proposeAssignments';
-import { listStrategyIds } from '@alliance/core/plans/strategies';
+import { resolveStrategyId } from '@alliance/core/plans/strategies';
 import { battlePlans, createEmptyPlan, planAssignments, savedPlans } from '@alliance/core/plans/tables';
 import { rosterSlots, stormMatches, type StormMatch } from '@alliance/core/storms/tables';
 import { addWeeks } from '@alliance/core/time/calendar';
@@ -23,8 +23,7 @@ export async function seedPlans(demo: DemoContext): Promise<void> {
 async function seedPlan({ records }: DemoContext, match: StormMatch, isSaved: boolean): Promise<void> {
   const canyonFaction = match.team === 'A' ? 'rulebringers' : 'dawnbreakers';
   const faction = match.type === 'canyon' ? canyonFaction : null;
-  const [strategyId] = listStrategyIds(match.type, faction);
-  if (!strategyId) throw new Error(`No strategy exists for Storm ${match.type} and faction ${faction}`);
+  const strategyId = resolveStrategyId(match.type, faction, null);
 
   const slots = await records.listBy(rosterSlots, 'matchId', match.id);
   const players = sortBy(await records.list(members), 'name').map(({ id, heroPower }) => ({

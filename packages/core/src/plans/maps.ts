@@ -105,3 +105,9 @@ export function isPostOpen(stormType: StormType, postId: PostId, stageIndex: num
   const openingStageIndex = getOpeningStageIndex(stormType, postId);
   return openingStageIndex !== -1 && openingStageIndex <= stageIndex;
 }
+
+/** Returns the start of the stage, or the opening time of a building that opens during the stage. */
+export function getPostStartMinute(stormType: StormType, postId: PostId, stageIndex: number): number {
+  const stageMinute = BATTLE_MAPS[stormType].stageMinutes[stageIndex] ?? 0;
+  return Math.max(stageMinute, findBuilding(stormType, postId)?.opensAtMinute ?? 0);
+}

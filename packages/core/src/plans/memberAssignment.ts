@@ -1,6 +1,6 @@
 import type { Member } from '../members/tables.ts';
 import { filterByPost, findCoveredStarter, type Lineup } from './lineup.ts';
-import { BATTLE_MAPS, type PostId } from './maps.ts';
+import { getPostStartMinute, type PostId } from './maps.ts';
 
 export interface MemberPost {
   readonly postId: PostId;
@@ -24,13 +24,12 @@ export function getMemberAssignment(lineup: Lineup, memberId: string): MemberAss
   const coveredStarter = findCoveredStarter(lineup, memberId);
   const starter = coveredStarter ?? lineup.starters.find((candidate) => candidate.memberId === memberId);
   if (!starter) return undefined;
-  const posts = BATTLE_MAPS[lineup.stormType].stageMinutes.flatMap((startMinute, stageIndex) => {
-    const postId = starter.postIds[stageIndex];
-    if (!postId || postId === starter.postIds[stageIndex - 1]) return [];
+  const posts = starter.postIds.flatMap((postId, stageIndex) => {
+    if (postId === null || postId === starter.postIds[stageIndex - 1]) return [];
     const teammates = filterByPost(lineup.starters, stageIndex, postId)
       .filter((teammate) => teammate !== starter)
       .map(({ member }) => member);
-    return [{ postId, stageIndex, startMinute, teammates }];
+    return [{ postId, stageIndex, startMinute: getPostStartMinute(lineup.stormType, postId, stageIndex), teammates }];
   });
   return { posts, isJudicator: starter.isJudicator && !coveredStarter, coveredStarter: coveredStarter?.member };
 }

@@ -189,3 +189,11 @@ export function listStrategyIds(stormType: StormType, faction: Faction | null): 
     (id) => STRATEGIES[id].stormType === stormType && suitsFaction(STRATEGIES[id].faction, faction),
   );
 }
+
+/** Returns `preferredId` when it suits the Storm and faction, and otherwise the first strategy that does. */
+export function resolveStrategyId(stormType: StormType, faction: Faction | null, preferredId: StrategyId | null): StrategyId {
+  const strategyIds = listStrategyIds(stormType, faction);
+  const strategyId = strategyIds.find((id) => id === preferredId) ?? strategyIds[0];
+  if (!strategyId) throw new Error(`No strategy exists for stormType ${stormType} and faction ${faction}`);
+  return strategyId;
+}

@@ -1,0 +1,66 @@
+import { chooseSuccessor, type ReuseReview, type SuccessorChoices, type Vacancy } from '@alliance/core/plans/reuse';
+import type { BuildingLabels } from '@alliance/core/plans/tables';
+import { t } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { Avatar } from '../../ui/Avatar.tsx';
+import { RowGroup } from '../../ui/Card.tsx';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { MemberPicker } from '../shared/MemberPicker.tsx';
+import { formatRoute } from './postNames.ts';
+
+interface VacancyListProps {
+  readonly review: ReuseReview;
+  readonly labels: BuildingLabels;
+  readonly onChange: (choices: SuccessorChoices) => void;
+}
+
+function getAbsenteeName({ member }: Vacancy): string {
+  return member?.name ?? t('common.formerMember');
+}
+
+/** The players of a saved plan who are not starting, each with the starter who takes their posts. */
+export function VacancyList({ review, labels, onChange }: VacancyListProps): ReactElement {
+  const [editedMemberId, setEditedMemberId] = useState<string>();
+  const editedVacancy = review.vacancies.find(({ assignment }) => assignment.memberId === editedMemberId);
+  const hasNewcomers = review.newcomers.length > 0;
+
+  function selectSuccessor(vacancy: Vacancy, successorId: string | null): void {
+    setEditedMemberId(undefined);
+    onChange(chooseSuccessor(review, vacancy, successorId));
+  }
+
+  return (
+    <Section title={t('plans.reuse.changes')} trailing={hasNewcomers ? t('plans.reuse.changeHint') : undefined}>
+      <RowGroup>
+        {review.vacancies.map((vacancy) => {
+          const { assignment, reason, successor } = vacancy;
+          const name = getAbsenteeName(vacancy);
+          return (
+            <ListRow
+              key={assignment.memberId}
+              title={t('plans.reuse.succession', { name, successor: successor?.name ?? t('plans.reuse.nobody') })}
+              titleColor={successor ? undefined : 'danger'}
+              subtitle={`${t(`plans.reuse.reasons.${reason}`)} · ${formatRoute(assignment.postIds, labels)}`}
+              leading={<Avatar name={name} />}
+              onPress={hasNewcomers ? () => setEditedMemberId(assignment.memberId) : undefined}
+            />
+          );
+        })}
+      </RowGroup>
+      {editedVacancy && (
+        <MemberPicker
+          title={t('plans.reuse.pickerTitle', { name: getAbsenteeName(editedVacancy) })}
+          members={review.newcomers}
+          header={
+            <RowGroup>
+              <ListRow title={t('plans.reuse.nobody')} onPress={() => selectSuccessor(editedVacancy, null)} />
+            </RowGroup>
+          }
+          onSelect={({ id }) => selectSuccessor(editedVacancy, id)}
+          onClose={() => setEditedMemberId(undefined)}
+        />
+      )}
+    </Section>
+  );
+}
