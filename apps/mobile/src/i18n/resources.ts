@@ -1,5 +1,6 @@
 import { allianceText } from '../features/alliance/text.ts';
 import { authText } from '../features/auth/text.ts';
+import { briefingsText } from '../features/briefings/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { exercisesText } from '../features/exercises/text.ts';
 import { membersText } from '../features/members/text.ts';
@@ -26,6 +27,7 @@ import { validationText } from './validationText.ts';
 export const translation = {
   alliance: allianceText,
   auth: authText,
+  briefings: briefingsText,
   commands: commandText,
   common: commonText,
   events: eventsText,

@@ -16,7 +16,9 @@ export function listMovements({ stormType, starters }: Lineup): Movement[] {
         postId,
         stageIndex,
         startMinute: getPostStartMinute(stormType, postId, stageIndex),
-        starters: filterByPost(starters, stageIndex, postId).filter(({ postIds }) => postIds[stageIndex - 1] !== postId),
+        starters: filterByPost(starters, stageIndex, postId).filter(
+          ({ postIds }) => postIds[stageIndex - 1] !== postId,
+        ),
       }))
       .filter((movement) => movement.starters.length > 0),
   );

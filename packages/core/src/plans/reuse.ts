@@ -54,7 +54,8 @@ export function reviewSavedPlan(
   const vacancies: Vacancy[] = [];
   for (const { assignment, member } of absentees) {
     const chosenId = choices.get(assignment.memberId);
-    const successor = chosenId === undefined ? unassignedNewcomers.shift() : newcomers.find(({ id }) => id === chosenId);
+    const successor =
+      chosenId === undefined ? unassignedNewcomers.shift() : newcomers.find(({ id }) => id === chosenId);
     vacancies.push({ assignment, member, reason: getAbsenceReason(view, match, member), successor });
   }
 

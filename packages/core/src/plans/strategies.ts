@@ -191,7 +191,11 @@ export function listStrategyIds(stormType: StormType, faction: Faction | null): 
 }
 
 /** Returns `preferredId` when it suits the Storm and faction, and otherwise the first strategy that does. */
-export function resolveStrategyId(stormType: StormType, faction: Faction | null, preferredId: StrategyId | null): StrategyId {
+export function resolveStrategyId(
+  stormType: StormType,
+  faction: Faction | null,
+  preferredId: StrategyId | null,
+): StrategyId {
   const strategyIds = listStrategyIds(stormType, faction);
   const strategyId = strategyIds.find((id) => id === preferredId) ?? strategyIds[0];
   if (!strategyId) throw new Error(`No strategy exists for stormType ${stormType} and faction ${faction}`);

@@ -29,7 +29,13 @@ export function AnnouncementCard({ title, text, copyLabel, children }: Announcem
           </Text>
           <CharacterCounter text={text} />
         </Column>
-        <Button label={t('common.copy')} accessibilityLabel={copyLabel} icon={Copy} isSmall onPress={() => copyText(text)} />
+        <Button
+          label={t('common.copy')}
+          accessibilityLabel={copyLabel}
+          icon={Copy}
+          isSmall
+          onPress={() => copyText(text)}
+        />
       </Row>
       <Text selectable color="textSecondary">
         {text}

@@ -59,7 +59,14 @@ const EditableBriefing = observer(function EditableBriefing({ match, planParts }
           <Banner
             icon={Info}
             message={t('briefings.noPlan')}
-            action={<Button label={t('briefings.openMap')} variant="link" isSmall onPress={() => router.setParams({ tab: 'map' })} />}
+            action={
+              <Button
+                label={t('briefings.openMap')}
+                variant="link"
+                isSmall
+                onPress={() => router.setParams({ tab: 'map' })}
+              />
+            }
           />
         )}
       </ScrollArea>
@@ -90,7 +97,12 @@ const ReadOnlyBriefing = observer(function ReadOnlyBriefing({ match, planParts }
       )}
       {planParts.length > 0 && <PlanParts parts={planParts} />}
       {match.briefing === '' && planParts.length === 0 && (
-        <EmptyState icon={Megaphone} color={match.type} title={t('briefings.emptyTitle')} message={t('briefings.emptyMessage')} />
+        <EmptyState
+          icon={Megaphone}
+          color={match.type}
+          title={t('briefings.emptyTitle')}
+          message={t('briefings.emptyMessage')}
+        />
       )}
     </ScrollArea>
   );

@@ -7,7 +7,11 @@ import { Text } from '../../ui/Text.tsx';
 export function CharacterCounter({ text }: { readonly text: string }): ReactElement {
   const values = { length: countCharacters(text), limit: MAX_BRIEFING_LENGTH };
   return (
-    <Text variant="number" color={values.length >= values.limit ? 'accent' : 'textSecondary'} aria-label={t('briefings.counterLabel', values)}>
+    <Text
+      variant="number"
+      color={values.length >= values.limit ? 'accent' : 'textSecondary'}
+      aria-label={t('briefings.counterLabel', values)}
+    >
       {t('briefings.counter', values)}
     </Text>
   );

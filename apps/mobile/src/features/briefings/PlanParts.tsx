@@ -22,7 +22,15 @@ export function PlanParts({ parts, onEdit }: PlanPartsProps): ReactElement {
           copyLabel={isSplit ? t('briefings.copyPart', { number: index + 1 }) : t('briefings.copyPlan')}
           text={part}
         >
-          {onEdit && <Button label={t('briefings.editPart')} icon={Pencil} variant="secondary" isSmall onPress={() => onEdit(part)} />}
+          {onEdit && (
+            <Button
+              label={t('briefings.editPart')}
+              icon={Pencil}
+              variant="secondary"
+              isSmall
+              onPress={() => onEdit(part)}
+            />
+          )}
         </AnnouncementCard>
       ))}
     </Section>

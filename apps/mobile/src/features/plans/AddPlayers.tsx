@@ -51,7 +51,12 @@ export function AddPlayers({ matchId, lineup, selection, occupantCount }: AddPla
       )}
       <ChipGroup>
         {unassignedStarters.map(({ member: { id, name } }) => (
-          <AddChip key={id} label={name} accessibilityLabel={t('plans.post.addPlayer', { name })} onPress={() => addPlayer(id)} />
+          <AddChip
+            key={id}
+            label={name}
+            accessibilityLabel={t('plans.post.addPlayer', { name })}
+            onPress={() => addPlayer(id)}
+          />
         ))}
         {otherStarters.length > unassignedStarters.length && (
           <AddChip label={t('plans.post.move')} onPress={() => setIsPicking(true)} />

@@ -62,25 +62,47 @@ export const MapTab = observer(function MapTab({ match }: MatchProps): ReactElem
       </ScrollArea>
       {isEditable && hasStarters && !isStaffed && (
         <Footer>
-          <Button label={t('plans.strategy.choose')} icon={Route} onPress={() => router.push(`/matches/${match.id}/strategy`)} />
+          <Button
+            label={t('plans.strategy.choose')}
+            icon={Route}
+            onPress={() => router.push(`/matches/${match.id}/strategy`)}
+          />
         </Footer>
       )}
     </>
   );
 });
 
-function MapNotice({ lineup, isEditable }: { readonly lineup: Lineup; readonly isEditable: boolean }): ReactElement | null {
+function MapNotice({
+  lineup,
+  isEditable,
+}: {
+  readonly lineup: Lineup;
+  readonly isEditable: boolean;
+}): ReactElement | null {
   const { starters, withdrawnStarters } = lineup;
   if (!isEditable) {
     if (hasAssignments(lineup)) return null;
-    return <Banner icon={Info} message={t(starters.length > 0 ? 'plans.map.notPlanned' : 'plans.map.noRosterMember')} />;
+    return (
+      <Banner icon={Info} message={t(starters.length > 0 ? 'plans.map.notPlanned' : 'plans.map.noRosterMember')} />
+    );
   }
   const rosterLink = (
-    <Button label={t('plans.map.openRoster')} variant="link" isSmall onPress={() => router.setParams({ tab: 'roster' })} />
+    <Button
+      label={t('plans.map.openRoster')}
+      variant="link"
+      isSmall
+      onPress={() => router.setParams({ tab: 'roster' })}
+    />
   );
   if (withdrawnStarters.length > 0) {
-    const message = t('plans.map.withdrawn', { count: withdrawnStarters.length, names: joinStarterNames(withdrawnStarters) });
+    const message = t('plans.map.withdrawn', {
+      count: withdrawnStarters.length,
+      names: joinStarterNames(withdrawnStarters),
+    });
     return <Banner icon={TriangleAlert} color="danger" message={message} action={rosterLink} />;
   }
-  return starters.length === 0 ? <Banner icon={Info} message={t('plans.map.noRosterOfficer')} action={rosterLink} /> : null;
+  return starters.length === 0 ? (
+    <Banner icon={Info} message={t('plans.map.noRosterOfficer')} action={rosterLink} />
+  ) : null;
 }

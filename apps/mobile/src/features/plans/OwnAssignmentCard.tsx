@@ -22,7 +22,8 @@ interface OwnAssignmentCardProps {
 export function OwnAssignmentCard({ lineup, memberId }: OwnAssignmentCardProps): ReactElement | null {
   const assignment = getMemberAssignment(lineup, memberId);
   if (!assignment?.posts.length) {
-    if (lineup.substitutes.some(({ id }) => id === memberId)) return <Banner icon={Info} message={t('plans.own.substitute')} />;
+    if (lineup.substitutes.some(({ id }) => id === memberId))
+      return <Banner icon={Info} message={t('plans.own.substitute')} />;
     return assignment ? <Banner icon={Info} message={t('plans.own.none')} /> : null;
   }
   const { posts, isJudicator, coveredStarter } = assignment;

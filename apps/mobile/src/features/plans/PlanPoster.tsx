@@ -48,7 +48,13 @@ export function PlanPoster({ ref, match, lineup, profile }: PlanPosterProps): Re
   );
 }
 
-function NameGrid({ title, names }: { readonly title: string; readonly names: readonly string[] }): ReactElement | null {
+function NameGrid({
+  title,
+  names,
+}: {
+  readonly title: string;
+  readonly names: readonly string[];
+}): ReactElement | null {
   if (names.length === 0) return null;
   return (
     <Column gap={spacing.tiny}>
@@ -67,6 +73,11 @@ function NameGrid({ title, names }: { readonly title: string; readonly names: re
 }
 
 const styles = StyleSheet.create({
-  poster: { gap: spacing.card, padding: spacing.card, paddingVertical: spacing.screen, backgroundColor: colors.surface },
+  poster: {
+    gap: spacing.card,
+    padding: spacing.card,
+    paddingVertical: spacing.screen,
+    backgroundColor: colors.surface,
+  },
   name: { width: '50%', paddingRight: spacing.small, fontSize: 12, lineHeight: 17 },
 });

@@ -6,7 +6,6 @@ import { t } from 'i18next';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Route from 'lucide-react-native/icons/route';
-import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../ui/Card.tsx';
@@ -23,10 +22,15 @@ interface PlanSectionProps {
 }
 
 /** The strategy, and the actions on the plan as a whole. */
-export const PlanSection = observer(function PlanSection({ match, lineup, isEditable }: PlanSectionProps): ReactElement {
+export const PlanSection = observer(function PlanSection({
+  match,
+  lineup,
+  isEditable,
+}: PlanSectionProps): ReactElement | null {
   const alliance = useAlliance();
   const { confirm } = useDialogs();
   const { strategyId } = lineup;
+  if (!alliance.isOfficer && !strategyId) return null;
 
   async function clearMap(): Promise<void> {
     const isConfirmed = await confirm({
@@ -49,12 +53,6 @@ export const PlanSection = observer(function PlanSection({ match, lineup, isEdit
             onPress={isEditable ? () => router.push(`/matches/${match.id}/strategy`) : undefined}
           />
         )}
-        <ListRow
-          title={t('plans.share.title')}
-          subtitle={t('plans.share.hint')}
-          leading={<IconTile icon={Share} color={match.type} />}
-          onPress={() => router.push(`/matches/${match.id}/share`)}
-        />
         {alliance.isOfficer && (
           <ListRow
             title={t('plans.saved.title')}

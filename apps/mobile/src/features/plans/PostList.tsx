@@ -13,14 +13,23 @@ import { getPostIcon } from './postIcons.ts';
 import { formatStageName, getPostName, joinStarterNames } from './postNames.ts';
 
 /** Every staffed post of one stage with its players and their power, after the starters who have none. */
-export function PostList({ lineup, stageIndex }: { readonly lineup: Lineup; readonly stageIndex: number }): ReactElement {
+export function PostList({
+  lineup,
+  stageIndex,
+}: {
+  readonly lineup: Lineup;
+  readonly stageIndex: number;
+}): ReactElement {
   const { stormType, labels } = lineup;
   const unassignedStarters = filterByPost(lineup.starters, stageIndex, null);
   const staffedPosts = listPostIds(stormType)
     .map((postId) => ({ postId, starters: filterByPost(lineup.starters, stageIndex, postId) }))
     .filter(({ starters }) => starters.length > 0);
   return (
-    <Section title={t('plans.map.posts')} trailing={formatStageName(BATTLE_MAPS[stormType].stageMinutes[stageIndex] ?? 0)}>
+    <Section
+      title={t('plans.map.posts')}
+      trailing={formatStageName(BATTLE_MAPS[stormType].stageMinutes[stageIndex] ?? 0)}
+    >
       <RowGroup>
         {unassignedStarters.length > 0 && (
           <ListRow

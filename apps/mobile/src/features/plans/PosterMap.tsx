@@ -25,7 +25,12 @@ export function PosterMap({ lineup }: { readonly lineup: Lineup }): ReactElement
   const movements = listMovements(lineup);
   const buildingsByRegion = groupBy(sortBy(BATTLE_MAPS[lineup.stormType].buildings, ['y', 'x']), getRegion);
   const renderPost = (postId: PostId): ReactElement => (
-    <PosterPost key={postId} lineup={lineup} postId={postId} movements={movements.filter((movement) => movement.postId === postId)} />
+    <PosterPost
+      key={postId}
+      lineup={lineup}
+      postId={postId}
+      movements={movements.filter((movement) => movement.postId === postId)}
+    />
   );
   return (
     <Column gap={spacing.small}>
@@ -33,7 +38,12 @@ export function PosterMap({ lineup }: { readonly lineup: Lineup }): ReactElement
         <MapTerrain stormType={lineup.stormType} faction={lineup.faction} />
         <Row gap={6} align="stretch">
           {COLUMNS.map((column) => (
-            <Column key={column} gap={spacing.small} fills style={column === 'center' ? styles.centerColumn : styles.sideColumn}>
+            <Column
+              key={column}
+              gap={spacing.small}
+              fills
+              style={column === 'center' ? styles.centerColumn : styles.sideColumn}
+            >
               {buildingsByRegion[column]?.map(({ id }) => renderPost(id))}
             </Column>
           ))}
@@ -86,7 +96,13 @@ function PosterPost({ lineup: { stormType, labels }, postId, movements }: Poster
 }
 
 const styles = StyleSheet.create({
-  map: { gap: spacing.small, paddingHorizontal: 10, paddingVertical: 26, borderRadius: radii.button, overflow: 'hidden' },
+  map: {
+    gap: spacing.small,
+    paddingHorizontal: 10,
+    paddingVertical: 26,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+  },
   sideColumn: { justifyContent: 'space-between' },
   centerColumn: { justifyContent: 'space-evenly' },
   bottomCell: { flexGrow: 1, flexBasis: '40%' },

@@ -57,8 +57,15 @@ export const ProposalScreen = observer(function ProposalScreen(props: ProposalSc
     return (
       <Screen header={header}>
         <HistoryGate from={match.week}>
-          <EmptyState icon={Users} title={t('plans.strategy.noStartersTitle')} message={t('plans.strategy.noStartersMessage')}>
-            <Button label={t('plans.map.openRoster')} onPress={() => router.dismissTo(`/matches/${match.id}?tab=roster`)} />
+          <EmptyState
+            icon={Users}
+            title={t('plans.strategy.noStartersTitle')}
+            message={t('plans.strategy.noStartersMessage')}
+          >
+            <Button
+              label={t('plans.map.openRoster')}
+              onPress={() => router.dismissTo(`/matches/${match.id}?tab=roster`)}
+            />
           </EmptyState>
         </HistoryGate>
       </Screen>

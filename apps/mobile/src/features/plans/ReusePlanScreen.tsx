@@ -58,7 +58,11 @@ export const ReusePlanScreen = observer(function ReusePlanScreen({ match }: Matc
         <Banner icon={Check} color="success" message={t('plans.reuse.allAvailable')} />
       )}
       {unassignedNewcomers.length > 0 && (
-        <Banner icon={MapPinOff} color="accent" message={t('plans.reuse.unassigned', { names: joinNames(unassignedNewcomers) })} />
+        <Banner
+          icon={MapPinOff}
+          color="accent"
+          message={t('plans.reuse.unassigned', { names: joinNames(unassignedNewcomers) })}
+        />
       )}
       {hasOtherBriefing && (
         <RowGroup>

@@ -86,7 +86,9 @@ const SavedPlanRow = observer(function SavedPlanRow({ plan, matchId, faction }: 
       }
       leading={<IconTile icon={Bookmark} color={plan.stormType} />}
       trailing={<PendingChip isPending={alliance.view.isPending(savedPlans, plan)} />}
-      action={<IconButton icon={Trash} label={t('plans.saved.deletePlan', { name })} onPress={() => void deletePlan()} />}
+      action={
+        <IconButton icon={Trash} label={t('plans.saved.deletePlan', { name })} onPress={() => void deletePlan()} />
+      }
       isDisabled={!isSuitable}
       onPress={() => router.push(`/matches/${matchId}/saved-plans/${id}`)}
     />

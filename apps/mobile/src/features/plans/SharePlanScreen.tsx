@@ -33,7 +33,12 @@ export const SharePlanScreen = observer(function SharePlanScreen({ match }: Matc
     return (
       <Screen header={header}>
         <HistoryGate from={match.week}>
-          <EmptyState icon={Share} color={match.type} title={t('plans.share.emptyTitle')} message={t('plans.share.emptyMessage')} />
+          <EmptyState
+            icon={Share}
+            color={match.type}
+            title={t('plans.share.emptyTitle')}
+            message={t('plans.share.emptyMessage')}
+          />
         </HistoryGate>
       </Screen>
     );

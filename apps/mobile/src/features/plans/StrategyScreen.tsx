@@ -32,7 +32,11 @@ export const StrategyScreen = observer(function StrategyScreen({ match }: MatchP
       title={t('plans.strategy.proposalTitle')}
       action={
         hasSavedPlans && (
-          <IconButton icon={Bookmark} label={t('plans.saved.reuse')} onPress={() => router.push(`/matches/${match.id}/saved-plans`)} />
+          <IconButton
+            icon={Bookmark}
+            label={t('plans.saved.reuse')}
+            onPress={() => router.push(`/matches/${match.id}/saved-plans`)}
+          />
         )
       }
       match={match}
@@ -43,7 +47,10 @@ export const StrategyScreen = observer(function StrategyScreen({ match }: MatchP
       <Card style={{ gap: spacing.small, paddingTop: spacing.card }}>
         <ChoiceChips
           label={t('plans.strategy.title')}
-          options={listStrategyIds(match.type, faction).map((id) => ({ value: id, label: t(`plans.strategies.${id}.name`) }))}
+          options={listStrategyIds(match.type, faction).map((id) => ({
+            value: id,
+            label: t(`plans.strategies.${id}.name`),
+          }))}
           value={strategyId}
           onChange={setChosenId}
         />

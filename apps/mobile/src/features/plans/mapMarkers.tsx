@@ -33,10 +33,20 @@ export function BuildingMarker({ building, ...props }: MarkerProps & { readonly 
       aria-label={t('plans.map.marker', { name, count: playerCount })}
       aria-selected={isSelected}
       onPress={onPress}
-      style={[styles.building, { left: `${building.x * 100 - MARKER_WIDTH_PERCENT / 2}%`, top: `${building.y * 100}%` }]}
+      style={[
+        styles.building,
+        { left: `${building.x * 100 - MARKER_WIDTH_PERCENT / 2}%`, top: `${building.y * 100}%` },
+      ]}
     >
       <View style={[styles.halo, isSelected && { backgroundColor: getTint(stormType, 0.24) }]}>
-        <View style={[styles.tile, { borderColor: color }, !isOpen && styles.closedTile, isSelected && { backgroundColor: color }]}>
+        <View
+          style={[
+            styles.tile,
+            { borderColor: color },
+            !isOpen && styles.closedTile,
+            isSelected && { backgroundColor: color },
+          ]}
+        >
           <Icon size={21} color={isSelected ? colors.textOnAccent : color} />
         </View>
         {playerCount > 0 && (
@@ -120,6 +130,17 @@ const styles = StyleSheet.create({
   ownBadge: { left: -3, backgroundColor: colors.accent },
   count: { fontSize: 15, lineHeight: 18 },
   label: { fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
-  roaming: { position: 'absolute', bottom: 2, alignSelf: 'center', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  roamingPill: { height: 30, paddingHorizontal: spacing.card, borderRadius: radii.pill, backgroundColor: getTint('background', 0.85) },
+  roaming: {
+    position: 'absolute',
+    bottom: 2,
+    alignSelf: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  roamingPill: {
+    height: 30,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.pill,
+    backgroundColor: getTint('background', 0.85),
+  },
 });

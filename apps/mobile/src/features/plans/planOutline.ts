@@ -52,7 +52,10 @@ function listStageLines(lineup: Lineup): string[][] {
       .filter((movement) => movement.stageIndex === stageIndex)
       .map(({ postId, startMinute, starters }) => {
         const name = getShortPostName(postId, lineup.labels);
-        const label = startMinute > stageMinute ? t('plans.outline.laterPost', { name, time: formatBattleTime(startMinute) }) : name;
+        const label =
+          startMinute > stageMinute
+            ? t('plans.outline.laterPost', { name, time: formatBattleTime(startMinute) })
+            : name;
         return formatLine(label, joinStarterNames(starters));
       });
     return stageIndex > 0 && lines.length > 0 ? [formatStageName(stageMinute), ...lines] : lines;

@@ -30,7 +30,9 @@ export function formatBattleTime(minute: number): string {
 
 /** `Opening` or `From 10:00` */
 export function formatStageName(startMinute: number): string {
-  return startMinute === 0 ? t('plans.stages.opening') : t('plans.stages.from', { time: formatBattleTime(startMinute) });
+  return startMinute === 0
+    ? t('plans.stages.opening')
+    : t('plans.stages.from', { time: formatBattleTime(startMinute) });
 }
 
 export function joinNames(players: readonly { readonly name: string }[]): string {

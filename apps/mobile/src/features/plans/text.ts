@@ -116,7 +116,8 @@ export const plansText = {
     },
     evenSpread: {
       name: 'Even spread',
-      explanation: 'Someone on every building as it opens. It suits either faction, so you can plan before matchmaking.',
+      explanation:
+        'Someone on every building as it opens. It suits either faction, so you can plan before matchmaking.',
     },
   },
   faction: {
@@ -247,7 +248,6 @@ export const plansText = {
   },
   share: {
     title: 'Share the plan',
-    hint: 'The map and roster, as an image or text',
     image: 'Share image',
     text: 'Share text',
     failed: 'Couldn’t share the plan',

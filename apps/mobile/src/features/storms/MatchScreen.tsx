@@ -25,12 +25,13 @@ export const MatchScreen = observer(function MatchScreen({ match }: MatchProps):
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = MATCH_TABS.find(({ name }) => name === params.tab) ?? initialTab;
 
+  const matchMenu = isOfficer && !match.isClosed && <MatchMenuButton match={match} />;
   const header = (
     <>
       <StackHeader
         title={getMatchTitle(match)}
         subtitle={`${t(`storms.states.${state}`)} · ${formatEventTime(match.startsAt, currentTime, profile.resetTime)}`}
-        action={isOfficer && !match.isClosed && <MatchMenuButton match={match} />}
+        action={tab?.HeaderAction ? <tab.HeaderAction match={match} /> : matchMenu}
       />
       <SegmentedControl
         label={t('storms.tabs.label')}

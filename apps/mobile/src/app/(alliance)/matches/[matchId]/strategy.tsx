@@ -4,5 +4,9 @@ import { OfficersOnly } from '../../../../features/shared/OfficersOnly.tsx';
 import { MatchRoute } from '../../../../features/storms/MatchRoute.tsx';
 
 export default function Route(): ReactElement {
-  return <OfficersOnly><MatchRoute screen={StrategyScreen} /></OfficersOnly>;
+  return (
+    <OfficersOnly>
+      <MatchRoute screen={StrategyScreen} />
+    </OfficersOnly>
+  );
 }
