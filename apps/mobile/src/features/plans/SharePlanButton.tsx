@@ -6,5 +6,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import type { MatchProps } from '../storms/MatchRoute.tsx';
 
 export function SharePlanButton({ match }: MatchProps): ReactElement {
-  return <IconButton icon={Share} label={t('plans.share.title')} onPress={() => router.push(`/matches/${match.id}/share`)} />;
+  return (
+    <IconButton icon={Share} label={t('plans.share.title')} onPress={() => router.push(`/matches/${match.id}/share`)} />
+  );
 }
