@@ -40,6 +40,8 @@ describe('text', () => {
         ['Ivo 7', '98,000,000'],
       ],
     ],
+    ['a list from chat with ranks', 'Wren R4 214.8M', [['Wren', '214.8M', 'R4']]],
+    ['a line of names', 'Wren, Ivo\n', [['Wren'], ['Ivo']]],
     ['a numbered list', '1. Wren\n2. Ivo 7', [['Wren'], ['Ivo 7']]],
     ['names that end in digits', 'Ivo 7\nWren 2024', [['Ivo 7'], ['Wren 2024']]],
   ])('reads %s', async (_description, text, expectedRows) => {
@@ -108,7 +110,7 @@ describe('refusals', () => {
     ['sheetEmpty', () => ({ text: '\n,,\n' })],
     ['sheetTooLarge', () => createUpload(Buffer.alloc(2 * 1024 * 1024 + 1, 'a'))],
     ['sheetTooManyRows', () => ({ text: 'Wren\n'.repeat(20_001) })],
-    ['sheetTooManyColumns', () => ({ text: 'Wren,'.repeat(400) })],
+    ['sheetTooManyColumns', () => ({ text: '5,'.repeat(400) })],
     ['sheetUnpackedTooLarge', async () => createUpload(await createWorkbookFromXml(' '.repeat(21 * 1024 * 1024)))],
   ])('refuses with %s', async (code, createInput) => {
     await expect(readSpreadsheet(await createInput())).rejects.toMatchObject({ code });

@@ -62,7 +62,7 @@ export function ChoiceChips<TValue>({
   isDisabled,
 }: ChoiceProps<TValue>): ReactElement {
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} wraps style={styles.pills}>
+    <Row role="radiogroup" aria-label={label} wraps style={styles.pills}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
   },
   selectedSegment: { backgroundColor: colors.border },
-  pills: { columnGap: spacing.small },
+  pills: { rowGap: 0 },
   pillTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     minHeight: 36,

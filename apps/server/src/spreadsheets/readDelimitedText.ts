@@ -1,3 +1,5 @@
+import { isAmountText, parseRank } from '@alliance/core/imports/parseCells';
+import { parseHeader } from '@alliance/core/imports/parseHeader';
 import { MAX_ROW_COUNT, type Row } from '@alliance/core/imports/sheet';
 import { Refusal } from '@alliance/core/records/refusal';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -24,14 +26,27 @@ export function readDelimitedText(text: string): Row[] {
   const isChatList = delimiter === ',' && isCommon((line) => isChatLine(line.trim()));
   const isBulleted = isCommon((line) => line.search(LIST_MARKER_PATTERN) === 0);
   const bareText = isBulleted ? text.replace(LIST_MARKER_PATTERN, '') : text;
-  if (!isChatList) return parseRows(bareText, delimiter);
-  return bareText
-    .split(/\r\n|\r|\n/, MAX_ROW_COUNT + 1)
-    .map((line) => NAME_AND_AMOUNT_PATTERN.exec(line.trim())?.slice(1) ?? [line]);
+  if (!isChatList) return splitLineOfNames(parseRows(bareText, delimiter));
+  return bareText.split(/\r\n|\r|\n/, MAX_ROW_COUNT + 1).map(splitChatLine);
 }
 
 function isChatLine(line: string): boolean {
   return NAME_AND_AMOUNT_PATTERN.exec(line)?.[1]?.includes(',') === false;
+}
+
+function splitChatLine(line: string): Row {
+  const [, label, amount] = NAME_AND_AMOUNT_PATTERN.exec(line.trim()) ?? [];
+  if (label === undefined || amount === undefined) return [line];
+  const [, name, rank] = /^(.+) \(?(R[1-5])\)?$/i.exec(label) ?? [];
+  return name && rank ? [name, amount, rank] : [label, amount];
+}
+
+/** Turns a single line such as `Orla, Ulf, Pim` into one row per name. */
+function splitLineOfNames(rows: Row[]): Row[] {
+  const filledRows = rows.filter((row) => row.some((cell) => cell !== ''));
+  const texts = filledRows.length === 1 ? filledRows.flat().map(String) : [];
+  const isName = (text: string): boolean => !isAmountText(text) && !parseRank(text) && !parseHeader(text).meaning;
+  return texts.length > 1 && texts.every(isName) ? texts.map((text) => [text]) : rows;
 }
 
 function parseRows(text: string, delimiter: string): Row[] {

@@ -16,6 +16,10 @@ function listFields(layout: Layout): (string | null)[] {
 describe('titles', () => {
   test.each([
     [
+      ['Name', 'Total Hero Power (THP)', 'Power (last week)'],
+      ['name', 'heroPower', null],
+    ],
+    [
       ['Commander', 'THP', 'CP'],
       ['name', 'heroPower', 'totalPower'],
     ],

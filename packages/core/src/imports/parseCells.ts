@@ -7,6 +7,7 @@ import { getWordKey, STATUS_WORDS } from './vocabulary.ts';
 
 const MULTIPLIERS_BY_UNIT: Record<Unit, number> = { '': 1, K: 1e3, M: 1e6, G: 1e9 };
 const SUFFIX_PATTERN = /\d ?[KMGB]$/i;
+const ABBREVIATED_PATTERN = /\d ?[MGB]$|^\d{1,3}[.,](?:[1-9]\d?|0[1-9])$/i;
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const SHORT_NUMERAL_PATTERN = /^[1-9]\d{0,2}$/;
 const THOUSANDS_OR_DECIMALS_PATTERN = /^\d{1,3}([.,])\d{3}$/;
@@ -18,14 +19,14 @@ const ROUNDING_TOLERANCE = 0.001;
 export interface AmountStyle {
   readonly unit: Unit;
   readonly decimalSeparator: string | null;
-  /** At least half of the cells end in M, G or B. */
+  /** At least half of the cells end in M, G or B, or are short decimals such as `48.3`. */
   readonly isAbbreviated: boolean;
 }
 
 export function getAmountStyle(columnTexts: readonly string[], unit: Unit): AmountStyle {
   const separators = new Set(columnTexts.flatMap((text) => DECIMALS_PATTERN.exec(text)?.[1] ?? []));
   const [decimalSeparator = null] = separators.size === 1 ? separators : [];
-  const abbreviatedCount = columnTexts.filter((text) => /\d ?[MGB]$/i.test(text)).length;
+  const abbreviatedCount = columnTexts.filter((text) => ABBREVIATED_PATTERN.test(text)).length;
   return { unit, decimalSeparator, isAbbreviated: abbreviatedCount * 2 >= columnTexts.length };
 }
 

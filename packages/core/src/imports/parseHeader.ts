@@ -19,7 +19,7 @@ export function parseHeader(title: string): Header {
   const titleWords = (dateText ? title.replace(dateText, ' ') : title).split(/[\s()[\],/_]+/).filter(getWordKey);
   const { unit, words } = removeUnit(titleWords);
   const key = getWordKey(words.join(''));
-  const meaning = HEADER_WORDS.get(key) ?? null;
+  const meaning = HEADER_WORDS.get(key) ?? findRepeatedMeaning(title);
 
   const weekdayIndex = WEEKDAY_WORDS.get(key.replace(/^vs|(?:vs|points|score)$/g, '')) ?? null;
   if (weekdayIndex !== null) return { meaning: 'vsDaily', unit, dateText, weekdayIndex };
@@ -31,6 +31,12 @@ export function parseHeader(title: string): Header {
 /** Returns the unit that `text` names on its own, as in a row of units under the titles. */
 export function parseUnit(text: string): Unit {
   return UNIT_WORDS.get(getWordKey(text.replace(/\bin\b/i, ''))) ?? '';
+}
+
+/** Reads `Total Hero Power (THP)`. Any other remark, as in `Power (last week)`, may change the meaning. */
+function findRepeatedMeaning(title: string): HeaderMeaning | null {
+  const [meaning, remarkMeaning] = title.split('(', 2).map((part) => HEADER_WORDS.get(getWordKey(part)));
+  return meaning && meaning === remarkMeaning ? meaning : null;
 }
 
 function removeUnit(words: readonly string[]): { unit: Unit; words: readonly string[] } {

@@ -64,6 +64,10 @@ describe('amounts', () => {
     expect(listProblems(createColumn(title, cells))).toEqual([expectedProblem]);
   });
 
+  test('does not read 268 as written beside 312.4', () => {
+    expect(listProblems(createColumn('Power', [312.4, 268]))).toEqual(['B2 amountNotWhole', 'B3 amountAmbiguous']);
+  });
+
   test('reports an amount that unquoted commas split into several cells', () => {
     expect(
       listProblems([

@@ -38,7 +38,7 @@ export const HEADER_WORDS = indexWords<HeaderMeaning>([
   ['memberId', 'member id'],
   [
     'totalPower',
-    `power, total power, power total, overall power, current power, player power, base power, combat power, cp, pwr, tp,
+    `power, total power, power total, overall power, current power, player power, base power, combat power, power level, cp, pwr, tp,
      kampfkraft, gesamtkampfkraft, macht, stärke, puissance, puissance totale, poder, poder total, potenza, güç,
      мощь, сила, 전투력, 총 전투력, 戦力, 総戦力, 战力, 总战力, القوة`,
   ],

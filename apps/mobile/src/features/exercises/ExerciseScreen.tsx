@@ -4,6 +4,7 @@ import { formatCompactAmount } from '@alliance/core/numbers/formatAmount';
 import { getGameDay } from '@alliance/core/time/gameTime';
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -54,6 +55,11 @@ export const ExerciseScreen = observer(function ExerciseScreen({ exercise }: Exe
   const { isOfficer } = alliance;
   const menuItems = [
     isOfficer && { label: t('exercises.edit'), icon: Pencil, onPress: () => router.push(`/exercises/${id}/edit`) },
+    isOfficer && {
+      label: t('imports.link'),
+      icon: ClipboardPaste,
+      onPress: () => router.push(`/import?eventId=${id}&subject=damage`),
+    },
     topEntries.length > 0 && { label: t('exercises.copyRanking'), icon: Copy, onPress: copyRanking },
     isOfficer && { label: t('exercises.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
   ];

@@ -19,7 +19,7 @@ import { SwitchRow } from '../../ui/ListRow.tsx';
 import { PageSheet } from '../../ui/PageSheet.tsx';
 import { Footer, ScrollArea } from '../../ui/Screen.tsx';
 import { Footnote, Section } from '../../ui/Section.tsx';
-import { DateRow } from '../records/DateRow.tsx';
+import { DateRow } from '../shared/DateRow.tsx';
 import { formatSamples, getColumnDate, getColumnTitle } from './columnText.ts';
 import type { ImportDraft } from './ImportDraft.ts';
 

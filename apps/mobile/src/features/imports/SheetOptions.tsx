@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { formatDayAndMonth } from '../../i18n/formatTime.ts';
 import { ChoiceChips, SegmentedControl } from '../../ui/choices.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { DateRow } from '../records/DateRow.tsx';
+import { DateRow } from '../shared/DateRow.tsx';
 import { formatWeekRange } from '../records/periodText.ts';
 import { EventChoice } from './EventChoice.tsx';
 import type { ImportDraft } from './ImportDraft.ts';

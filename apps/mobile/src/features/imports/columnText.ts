@@ -7,7 +7,7 @@ import { t } from 'i18next';
 import { formatDayAndMonth, formatWeekday } from '../../i18n/formatTime.ts';
 
 const SAMPLE_ROW_COUNT = 20;
-const SAMPLE_COUNT = 3;
+const SAMPLE_COUNT = 2;
 const MAX_SAMPLE_LENGTH = 24;
 
 export function shortenCellText(text: string): string {
@@ -20,7 +20,7 @@ export function getColumnTitle(sheet: Sheet, { headerRowIndex }: Layout, columnI
   return shortenCellText(title) || t('imports.columns.untitled', { letters: getColumnLetters(columnIndex) });
 }
 
-/** `312.4M · 268M · 48.3M` */
+/** `312.4M · 268M` */
 export function formatSamples(sheet: Sheet, { headerRowIndex }: Layout, columnIndex: number): string {
   const firstRowIndex = (headerRowIndex ?? -1) + 1;
   const texts = listColumnTexts(sheet.rows.slice(firstRowIndex, firstRowIndex + SAMPLE_ROW_COUNT), columnIndex);

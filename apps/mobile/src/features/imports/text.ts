@@ -5,14 +5,14 @@ export const importsText = {
   steps: {
     source: { title: 'Import a sheet', subtitle: 'Step 1 of 3' },
     columns: { title: 'Check the columns', subtitle: 'Step 2 of 3' },
-    preview: { title: 'Preview', subtitle: 'Nothing changes until you save' },
+    preview: { title: 'Preview', subtitle: 'Nothing is saved yet' },
   },
   source: {
     overline: 'Excel or Google Sheets',
     heading: 'Bring your spreadsheet',
     message: 'Members, power, VS, donations or scores. You see each change before it’s saved.',
     chooseFile: 'Choose a file',
-    fileDetail: 'XLSX or CSV, up to {{megabytes}} MB and {{rowCount}} rows',
+    fileDetail: 'XLSX or CSV · {{megabytes}} MB · {{rowCount}} rows at most',
     textLabel: 'Or paste cells or a list of names',
     placeholder: 'Name, Rank, Power\nOrla, R4, 312.4M\nPim, R1, 48.3M',
     paste: 'Paste from clipboard',
@@ -124,7 +124,7 @@ export const importsText = {
   },
   cell: { title: 'Cell {{reference}}', label: 'Cell text', apply: 'Use this', clear: 'Leave blank' },
   problems: {
-    amountAmbiguous: 'This could mean two numbers. Type it in full.',
+    amountAmbiguous: 'This could mean two numbers. Type it in full, or set the column’s unit.',
     amountNotWhole: 'Not a whole number. If it’s in millions, set the column’s unit to M.',
     amountSplit: 'Its commas split this number over several cells. Put it in quotes in the file.',
     amountTooLarge: 'That’s more than 12 digits.',

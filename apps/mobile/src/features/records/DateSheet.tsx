@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button.tsx';
 import { PageSheet } from '../../ui/PageSheet.tsx';
 import { Footer, ScrollArea } from '../../ui/Screen.tsx';
-import { DateRow } from './DateRow.tsx';
+import { DateRow } from '../shared/DateRow.tsx';
 import type { PeriodProps } from './PeriodTabs.tsx';
 
 export function DateSheet({

@@ -47,8 +47,9 @@ export const RecordsEditor = observer(function RecordsEditor(props: RecordsEdito
         {header}
         {entries.length > 0 ? (
           <>
-            <Footnote>{period.metric === 'vsWeekly' ? t('records.weeklyTotalNote') : t('records.entryNote')}</Footnote>
+            {period.metric === 'vsWeekly' && <Footnote>{t('records.weeklyTotalNote')}</Footnote>}
             <AmountEntryList entries={entries} onChange={draft.setText} />
+            <Footnote>{t('records.entryNote')}</Footnote>
           </>
         ) : (
           empty

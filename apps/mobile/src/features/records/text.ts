@@ -29,9 +29,9 @@ export const recordsText = {
   filters: { label: 'Show', all: 'All', missing: 'No record · {{count}}', short: 'Short · {{count}}' },
   row: {
     short: '{{amount}} short',
-    previousPower: 'Before: {{amount}}',
-    previousWeek: 'Week before: {{amount}}',
-    sumOfDays: 'All days: {{amount}}',
+    previousPower: 'Was {{amount}}',
+    previousWeek: 'Prior week {{amount}}',
+    sumOfDays: 'Days: {{amount}}',
   },
   weeklyTotalNote: 'A weekly total replaces the sum of the days. Leave it blank if you record each day.',
   entryNote: 'Blank means no record, and 0 is a recorded zero. You can type 48.3M.',

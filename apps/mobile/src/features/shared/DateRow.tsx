@@ -2,14 +2,14 @@ import { DateSchema, type CalendarDate } from '@alliance/core/time/calendar';
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 import { getLocalDate } from '../../i18n/formatTime.ts';
-import { DateTimeRow } from '../shared/DateTimeRow.tsx';
+import { DateTimeRow } from './DateTimeRow.tsx';
 
 interface DateRowProps {
   readonly label: string;
   readonly detail?: string;
   readonly date: CalendarDate;
   /** A later choice gives this date. */
-  readonly maxDate: CalendarDate;
+  readonly maxDate?: CalendarDate;
   readonly onChange: (date: CalendarDate) => void;
 }
 
@@ -22,7 +22,7 @@ export function DateRow({ date, maxDate, onChange, ...rowProps }: DateRowProps):
       value={new Date(`${date}T12:00:00`).toISOString()}
       onChange={(timestamp) => {
         const chosenDate = getLocalDate(timestamp);
-        if (v.is(DateSchema, chosenDate)) onChange(chosenDate > maxDate ? maxDate : chosenDate);
+        if (v.is(DateSchema, chosenDate)) onChange(maxDate && chosenDate > maxDate ? maxDate : chosenDate);
       }}
     />
   );
