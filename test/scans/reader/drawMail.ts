@@ -15,6 +15,7 @@ function drawSide(storm: DrawnResults['storm'], x: number, warzone: number, scor
     drawAvatar(x - 38, 250, warzone % 10),
     drawText(`#${warzone}`, x, 356, OUTLINED_CENTER),
     drawText(storm === 'canyon' ? '[WOLF]' : 'Legion 300', x, 396, OUTLINED_CENTER),
+    storm === 'desert' ? drawRectangle(x - 150, 410, 300, 40, x < 360 ? '#1c4f80' : '#80301c') : '',
     drawText(score.toLocaleString('en-US'), x, 438, OUTLINED_CENTER),
     storm === 'canyon' ? drawText('19/20', x, 480, OUTLINED_CENTER) : '',
   ];

@@ -74,6 +74,18 @@ export function foldName(name: string): FoldedCharacter[] {
   });
 }
 
+/** Letters that the English OCR model lacks, and what it returns for them instead of the base letter. */
+const MISREADINGS: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+  [/[ñü]/g, 'ii'],
+  [/ñ/g, 'fi'],
+  [/ł/g, 't'],
+];
+
+/** Returns `name` and the texts that OCR predictably makes of it. */
+export function listExpectedReadings(name: string): string[] {
+  return [...new Set([name, ...MISREADINGS.map(([pattern, replacement]) => name.replace(pattern, replacement))])];
+}
+
 /** Two names with the same key cannot be told apart in a screenshot. For comparison only, never for display. */
 export function getFoldedKey(name: string): string {
   return foldName(name)

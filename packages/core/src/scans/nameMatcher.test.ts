@@ -72,6 +72,8 @@ describe('look-alikes', () => {
     ['Mиpoн', 'Мирон'],
     ['0r1a', 'Orla'],
     ['P i m', 'Pim'],
+    ['Piiiata', 'Piñata'],
+    ['Nim&2', 'Nim42'],
     ['カロ', '力口'],
   ])('matches %s to %s', (name, memberName) => {
     expect(matchName({ name }, [memberName, 'Tove'])).toMatchObject({ memberId: memberName, isConfident: true });

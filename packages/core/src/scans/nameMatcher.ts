@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import { getNameKey } from '../members/names.ts';
 import { splitAllianceTag } from './allianceTag.ts';
 import { getMaxNameDistance, getNameDistance } from './nameDistance.ts';
-import { foldName, getFoldedKey, type FoldedCharacter } from './nameFolding.ts';
+import { foldName, getFoldedKey, listExpectedReadings, type FoldedCharacter } from './nameFolding.ts';
 import type { ScanRow } from './reading.ts';
 
 /** Plain data, so that it can be sent to a worker thread. */
@@ -48,6 +48,8 @@ interface Candidate {
   readonly distance: number;
   readonly similarity: number;
   readonly isPlausible: boolean;
+  /** One wrong character or a dropped ending would turn this member's name into the reading. */
+  readonly isSimilar: boolean;
   readonly isAlias: boolean;
 }
 
@@ -68,6 +70,7 @@ function compareSpelling(memberId: string, spelling: Spelling, reading: Spelling
     distance,
     similarity: 1 - distance / Math.max(spelling.characters.length, reading.characters.length),
     isPlausible: distance <= getMaxNameDistance(spelling.characters) && !differsByAffix(spelling, reading),
+    isSimilar: distance <= MIN_DISTANCE_LEAD || spelling.key.includes(reading.key),
     isAlias: spelling.isAlias,
   };
 }
@@ -86,7 +89,7 @@ function selectMember(candidates: readonly Candidate[]): Pick<NameMatch, 'member
   if (second?.distance === 0 && second.isAlias === best.isAlias) {
     return { memberId, confidence: MATCH_CONFIDENCES.uncertain };
   }
-  const hasSimilarMember = candidates.some((other) => other !== best && other.distance <= MIN_DISTANCE_LEAD);
+  const hasSimilarMember = candidates.some((other) => other !== best && other.isSimilar);
   return { memberId, confidence: MATCH_CONFIDENCES[hasSimilarMember ? 'exactWithSimilarMember' : 'exact'] };
 }
 
@@ -96,7 +99,7 @@ export function createNameMatcher({ allianceTag, members, corrections }: ScanRos
     id,
     nameKey: getNameKey(name),
     spellings: [
-      createSpelling(name),
+      ...listExpectedReadings(name).map((text) => createSpelling(text)),
       ...corrections.filter(({ memberId }) => memberId === id).map(({ scannedName }) => createSpelling(scannedName)),
       ...aliases.map((alias) => createSpelling(alias, true)),
     ].filter(({ key }) => key !== ''),

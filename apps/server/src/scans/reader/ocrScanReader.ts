@@ -49,7 +49,9 @@ export function createOcrScanReader({ concurrency = 1 }: OcrScanReaderOptions = 
         return v.parse(ScanReadingSchema, await queue.add(() => pool.run(task, { signal }), { signal }));
       } catch (error) {
         signal.throwIfAborted();
-        throw error;
+        // An error from the pool's process arrives as a plain object.
+        const message = v.is(v.object({ message: v.string() }), error) ? error.message : String(error);
+        throw new Error(`Reading an image of kind ${kind} failed: ${message}`, { cause: error });
       }
     },
     async close() {

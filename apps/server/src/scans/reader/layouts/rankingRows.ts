@@ -1,13 +1,16 @@
 import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import type { OcrEngine } from '../ocr/OcrEngine.ts';
 import { getCenterX, getCenterY, getHeight, getWidth, uniteBoxes, type Box } from '../pixels/box.ts';
-import { findLinesInRegion, type Page } from '../pixels/page.ts';
+import { findLinesInRegion, findWidestGap, type Page } from '../pixels/page.ts';
 import { probeLine, type AmountField, type ProbedLine } from '../values/readAmount.ts';
 import { findColumnLeft, getDigitCount, isNumeral, MAX_CANDIDATE_COUNT, type ListRow } from './listRow.ts';
 
 /** In text heights: how far the centre of a card's lines can be from the centre of its value. */
 const MAX_LINE_OFFSET = 1.7;
+const MAX_CARD_PITCH = 10;
 
 function isTextSized(line: Box, textHeight: number): boolean {
   return getHeight(line) >= textHeight * 0.55 && getHeight(line) <= textHeight * 2;
@@ -56,6 +59,21 @@ function selectValueColumn(lines: readonly ProbedLine[], textHeight: number): Pr
   );
 }
 
+/** Returns the values that are so close to a long name on the same line that both were taken for one line. */
+function splitMergedValues(page: Page, valueBoxes: readonly Box[]): Box[] {
+  const { lines, textHeight } = page;
+  return lines.flatMap((line) => {
+    const neighbor = minBy(valueBoxes, (box) => Math.abs(getCenterY(box) - getCenterY(line)));
+    if (neighbor === undefined || !isTextSized(line, textHeight)) return [];
+    const distance = Math.abs(getCenterY(neighbor) - getCenterY(line)) / textHeight;
+    const endsInColumn =
+      Math.abs(line.right - neighbor.right) <= textHeight && line.left < neighbor.left - textHeight * 6;
+    if (!endsInColumn || distance < MAX_LINE_OFFSET * 2 || distance > MAX_CARD_PITCH) return [];
+    const left = findWidestGap(page, line, neighbor.left - textHeight, neighbor.left + textHeight);
+    return [{ ...line, left }];
+  });
+}
+
 function findRow(page: Page, valueLine: ProbedLine, nameLeft: number): ListRow | undefined {
   const { textHeight } = page;
   const centerY = getCenterY(valueLine.box);
@@ -79,7 +97,16 @@ export async function findRankingRows(engine: OcrEngine, page: Page, field: Amou
   const { image, lines, textHeight } = page;
   const candidates = lines.filter((line) => isValueCandidate(line, page)).slice(0, MAX_CANDIDATE_COUNT);
   const probedLines = await Promise.all(candidates.map((box) => probeLine(engine, image, box, field)));
-  const valueLines = selectValueColumn(probedLines, textHeight);
+  const separateLines = selectValueColumn(probedLines, textHeight);
+  const mergedBoxes = splitMergedValues(
+    page,
+    separateLines.map(({ box }) => box),
+  );
+  const splitLines = await Promise.all(mergedBoxes.map((box) => probeLine(engine, image, box, field)));
+  const valueLines = sortBy(
+    [...separateLines, ...splitLines.filter(({ text }) => isNumeral(text))],
+    ({ box }) => box.top,
+  );
 
   const neighborLines = valueLines.flatMap(({ box }) => listLinesLeftOf(box, page));
   const nameLines = neighborLines.filter((line) => getWidth(line) > getHeight(line) * 2);

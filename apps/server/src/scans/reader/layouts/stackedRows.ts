@@ -17,6 +17,7 @@ import { findPowerLabel } from './captions.ts';
 import { getDigitCount, isNumeral, MAX_CANDIDATE_COUNT, type ListRow } from './listRow.ts';
 
 const DATE_OR_TIME_PATTERN = /\d{4}-\d|\b\d\d:\d\d\b(?![.,]\d)|\d\/\d/;
+const GROUP_PATTERN = /\d ?[.,] ?\d{3}/;
 /** Levels, counters and attack counts are smaller. */
 const MIN_CAPTIONED_VALUE = 10_000;
 /** The difference between colour channels. Mail cards are beige, and the score panel above them is blue and red. */
@@ -28,7 +29,7 @@ function findLineAbove(line: Box, { lines, textHeight }: Page): Box | undefined 
     (other) =>
       getCenterY(other) < line.top &&
       line.top - other.bottom <= Math.max(textHeight, getHeight(line)) * 1.6 &&
-      other.left > line.left - textHeight * 4 &&
+      other.left > line.left - textHeight * 7 &&
       other.left < line.left + textHeight * 1.2 &&
       getHorizontalOverlap(other, line) > textHeight * 0.3,
   );
@@ -53,7 +54,11 @@ function isWrappedCaption(text: string, field: AmountField): boolean {
 function holdsValue({ text }: ProbedLine, field: AmountField): boolean {
   if (!field.hasCaption) return isNumeral(text);
   if (DATE_OR_TIME_PATTERN.test(text) || text.startsWith('[')) return false;
-  return (parseAmountVote(text, field)?.value ?? 0) >= MIN_CAPTIONED_VALUE || isWrappedCaption(text, field);
+  return (
+    (parseAmountVote(text, field)?.value ?? 0) >= MIN_CAPTIONED_VALUE ||
+    isWrappedCaption(text, field) ||
+    GROUP_PATTERN.test(text)
+  );
 }
 
 /** Returns the whole name in the rows of `line`, without whatever is left of `columnLeft`. */

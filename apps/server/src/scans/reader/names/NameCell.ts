@@ -14,6 +14,15 @@ export interface NameContext {
   readonly matchName: NameMatcher;
 }
 
+export interface NameAttempt extends Rendering {
+  /** OCR sees only the name, so a misread bracket cannot become one of its letters. */
+  readonly isTagCropped?: boolean;
+  /** OCR cannot return the symbols that it often prefers to the game's digits, such as `?` for 7. */
+  readonly isRestricted?: boolean;
+}
+
+const PLAIN_CHARACTERS = '[] 0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz_.-';
+
 /** The ink of one name and the spellings read from it so far. */
 export class NameCell {
   readonly spellings: Spelling[] = [];
@@ -25,17 +34,17 @@ export class NameCell {
     this.#ink = ink;
   }
 
-  /** With `isTagCropped`, OCR sees only the name, so a misread bracket cannot become one of its letters. */
-  async readEnglish(rendering: Rendering, isTagCropped: boolean): Promise<void> {
-    const { text, confidence } = await this.#context.engine.recognizeLine(
-      isTagCropped ? this.#cropTag() : this.#ink,
-      rendering,
-    );
+  async readEnglish(attempt: NameAttempt): Promise<void> {
+    const ink = attempt.isTagCropped ? this.#cropTag() : this.#ink;
+    const options = attempt.isRestricted ? { allowedCharacters: PLAIN_CHARACTERS } : {};
+    const { text, confidence } = await this.#context.engine.recognizeLine(ink, attempt, options);
     this.#addSpelling(text, 'eng', confidence);
   }
 
   async readForeign(rendering: Rendering, language: ForeignLanguage): Promise<void> {
     const { text, confidence } = await this.#context.engine.recognizeLine(this.#cropTag(), rendering, { language });
+    // Tesseract's baseline search can reject a short line of dense glyphs.
+    if (text === '' && !rendering.isRaw) return this.readForeign({ ...rendering, isRaw: true }, language);
     const englishSpellings = this.spellings.filter((spelling) => spelling.language === 'eng').slice(0, 2);
     this.#addSpelling(text, language, confidence);
     if (language !== 'kor' && language !== 'ara') return;

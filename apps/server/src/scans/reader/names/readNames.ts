@@ -6,16 +6,17 @@ import type { Rendering } from '../ocr/renderLine.ts';
 import type { Box } from '../pixels/box.ts';
 import { extractInk } from '../pixels/ink.ts';
 import type { RgbImage } from '../pixels/rgbImage.ts';
-import { NameCell } from './NameCell.ts';
+import { NameCell, type NameAttempt } from './NameCell.ts';
 import { getPlausibility, hasRepeatedSpelling, isClear, isMatched, toScannedName, type Spelling } from './spellings.ts';
 
-export const ENGLISH_RENDERINGS: readonly [Rendering, ...Rendering[]] = [
+export const ENGLISH_RENDERINGS: readonly [NameAttempt, ...NameAttempt[]] = [
   { padding: 0.25, aspect: 0.78, gamma: 1.5 },
   { padding: 0.25, aspect: 0.95, gamma: 1.5, isRaw: true },
-  { padding: 0.35, aspect: 0.7, gamma: 1, isRaw: true },
-  { padding: 0.15, aspect: 0.9, gamma: 2.5 },
-  { padding: 0.4, aspect: 1.1, gamma: 1 },
-  { padding: 0.15, aspect: 0.65, gamma: 1.5, isRaw: true },
+  { padding: 0.35, aspect: 0.7, gamma: 1, isRaw: true, isTagCropped: true, isRestricted: true },
+  { padding: 0.15, aspect: 0.9, gamma: 2.5, isRestricted: true },
+  { padding: 0.4, aspect: 1.1, gamma: 1, isTagCropped: true },
+  { padding: 0.45, aspect: 0.85, gamma: 1.8, isRaw: true, isRestricted: true },
+  { padding: 0.15, aspect: 0.65, gamma: 1.5, spacing: 3, isTagCropped: true, isRestricted: true },
 ];
 /** The number of renderings that every unmatched name gets. */
 const BASE_RENDERING_COUNT = 2;
@@ -39,9 +40,11 @@ async function readEnglish(cell: NameCell): Promise<void> {
   for (const [index, rendering] of ENGLISH_RENDERINGS.entries()) {
     if (isMatched(cell.spellings) || isClear(cell.spellings)) return;
     const looksLatin =
-      getNearMemberIds(cell).length > 0 || cell.spellings.some(({ ocrConfidence }) => ocrConfidence >= 0.7);
+      getNearMemberIds(cell).length > 0 ||
+      hasRepeatedSpelling(cell.spellings) ||
+      cell.spellings.some(({ ocrConfidence }) => ocrConfidence >= 0.7);
     if (index >= BASE_RENDERING_COUNT && !looksLatin) return;
-    await cell.readEnglish(rendering, index >= BASE_RENDERING_COUNT && index % 2 === 0);
+    await cell.readEnglish(rendering);
   }
 }
 

@@ -124,7 +124,8 @@ function separateFill(luma: Plane): Uint8Array {
 /** Returns the text in `box` as ink from 0 (blank) to 255, with a margin, scaled to `INK_TEXT_HEIGHT`. */
 export async function extractInk(image: RgbImage, box: Box, style: TextStyle): Promise<Plane> {
   const margin = getHeight(box) * MARGIN_RATIO;
-  const crop = cropLuma(image, expandBox(image, box, margin / 2, margin));
+  // Solid text gets no side margin, which could include the edge of an avatar.
+  const crop = cropLuma(image, expandBox(image, box, style === 'outlined' ? margin / 2 : 0.5, margin));
   const scale = INK_TEXT_HEIGHT / getHeight(box);
   const luma = await resizePlane(crop, crop.width * scale, crop.height * scale);
   if (style === 'outlined') return { ...luma, data: separateFill(luma) };

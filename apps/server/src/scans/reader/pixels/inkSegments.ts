@@ -52,7 +52,7 @@ export function widenGaps(ink: Plane, spacing: number): Plane {
 export function cropLastWord(ink: Plane): Plane {
   const gaps = listColumnRanges(ink.width, (x) => listInkRows(ink, x).length < 2).filter(({ left, right }) => {
     const remainingWidth = (ink.width - right) / INK_TEXT_HEIGHT;
-    return left > 0 && remainingWidth >= 2.1 && remainingWidth <= 8;
+    return left >= INK_TEXT_HEIGHT && remainingWidth >= 2.1 && remainingWidth <= 8;
   });
   const maxGapWidth = Math.max(...gaps.map(({ left, right }) => right - left));
   const space = gaps.findLast(({ left, right }) => right - left >= Math.max(MIN_SPACE_WIDTH, maxGapWidth * 0.75));

@@ -1,5 +1,6 @@
 import type { BoundingBox } from '@alliance/core/scans/reading';
 import clamp from 'lodash/clamp.js';
+import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import {
   containsBox,
@@ -13,7 +14,7 @@ import {
 } from './box.ts';
 import { cropPlane, labelComponents, type Component, type Plane } from './components.ts';
 import { findForeground } from './foreground.ts';
-import { expandBox, type RgbImage } from './rgbImage.ts';
+import { expandBox, getPixelColor, type RgbImage } from './rgbImage.ts';
 
 export interface Page {
   readonly image: RgbImage;
@@ -26,6 +27,7 @@ export interface Page {
 
 const MIN_GLYPH_HEIGHT = 7;
 const MIN_COMPONENT_AREA = 4;
+const MIN_WHITE_CHANNEL = 195;
 /** Bounds the time that a noisy photograph can take. A screenshot has about 2,000. */
 const MAX_COMPONENT_COUNT = 12_000;
 
@@ -111,6 +113,25 @@ export function findLinesInRegion({ image, foreground, textHeight }: Page, regio
     right: line.right + left,
     bottom: line.bottom + top,
   }));
+}
+
+/** Returns the column after the widest run of blank columns of `line` between `minX` and `maxX`. */
+export function findWidestGap({ foreground }: Page, line: Box, minX: number, maxX: number): number {
+  const rows = range(line.top, line.bottom);
+  let widestGap = { right: Math.round(minX), width: 0 };
+  let gapWidth = 0;
+  for (let x = Math.round(minX); x < maxX; x++) {
+    gapWidth = rows.some((y) => foreground.data[y * foreground.width + x] !== 0) ? 0 : gapWidth + 1;
+    if (gapWidth > widestGap.width) widestGap = { right: x + 1, width: gapWidth };
+  }
+  return widestGap.right;
+}
+
+/** Finds lines of white glyphs on any background, with room for an outline. */
+export function findWhiteLines({ image, foreground, textHeight }: Page): Box[] {
+  const data = foreground.data.map((_, index) => Number(Math.min(...getPixelColor(image, index)) >= MIN_WHITE_CHANNEL));
+  const lines = joinGlyphs(listComponents({ ...foreground, data }), textHeight);
+  return lines.map((line) => expandBox(image, line, textHeight * 0.12, textHeight * 0.12));
 }
 
 /** Adds a margin to `box` and converts it to pixels of the upload. */

@@ -29,9 +29,23 @@ const WEIGHTS = { expected: 1, unexpected: 0.5, malformed: 0.2 } as const;
 const ABBREVIATED_PATTERN = /(?<![\d.,])(\d{1,5})(?:[.,] ?(\d{1,2}))? ?([KMGB])$/i;
 /** OCR reads a final G as 6 and a final B as 8. */
 const MISREAD_SUFFIX_PATTERN = /(?<![\d.,])(\d{1,3}[.,]\d\d)[68]$/;
-const MISREAD_POINT_PATTERN = /(?<=(?:^|\s)\d{1,3}):(?=\d{1,2}[KMGB]$)/;
+
 const INTEGER_PATTERN = /\d(?:[\d.,]|(?<=[.,]) | (?=\d{3}\b))*$/;
 const GROUPED_PATTERN = /^(?:[1-9]\d{0,2}(?:(?:[.,] ?| )\d{3})+|\d{1,4})$/;
+
+/** Undoes the stray marks and spaces that OCR puts into a number. */
+function repairText(text: string): string {
+  return (
+    text
+      .replace(/[\s.,:;'‘’"”_|-]+$/, '')
+      // `44:07M`
+      .replace(/(?<=(?:^|\s)\d{1,3}):(?=\d{1,2}[KMGB]$)/, '.')
+      // `57.630 .682`
+      .replace(/(?<=\d) (?=[.,]\d)/g, '')
+      // `1 86.5M`, in fonts where a 1 is as wide as other digits.
+      .replace(/(?<=(?:^|[\s:])\d{1,2}) (?=\d{1,2}[.,]\d)/, '')
+  );
+}
 
 function createVote(text: string, weight: number): AmountVote | undefined {
   const result = parseAmount(text);
@@ -79,7 +93,7 @@ function parseInteger(text: string, { notations }: AmountFormat): AmountVote | u
 
 /** Parses the number at the end of the OCR result `text`, and weighs it by how well it fits `format`. */
 export function parseAmountVote(text: string, format: AmountFormat): AmountVote | undefined {
-  const trimmedText = text.replace(/[\s.,:;'‘’"”_|-]+$/, '').replace(MISREAD_POINT_PATTERN, '.');
+  const trimmedText = repairText(text);
   const abbreviatedVote = format.notations.includes('abbreviated') ? parseAbbreviated(trimmedText, format) : undefined;
   return abbreviatedVote ?? parseInteger(trimmedText, format);
 }

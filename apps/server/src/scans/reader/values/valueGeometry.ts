@@ -13,6 +13,7 @@ const SEPARATOR_WIDTH = 0.42;
 const MAX_WIDTH_ERROR = 0.6;
 const MIN_ROW_COUNT = 3;
 const MIN_RELATIVE_HEIGHT = 0.8;
+const MAX_DIGIT_GAP = 0.2;
 
 function getWidthInDigits(value: number, widthOfOne: number, isGrouped: boolean): number {
   const digits = String(value);
@@ -36,6 +37,10 @@ export function hasExpectedWidth(printed: PrintedValue, values: readonly Printed
 
 /** Returns whether `box` is cut by the edge of the image, or lower than the other `boxes` because the list scrolled. */
 export function isClipped(box: Box, boxes: readonly Box[], image: { width: number; height: number }): boolean {
-  const touchesEdge = box.left === 0 || box.top === 0 || box.right >= image.width - 1 || box.bottom >= image.height - 1;
+  // A cut between two digits leaves their gap.
+  const touchesEdge =
+    box.top === 0 ||
+    box.bottom === image.height ||
+    Math.min(box.left, image.width - box.right) <= getHeight(box) * MAX_DIGIT_GAP;
   return touchesEdge || getHeight(box) < getMedian(boxes.map(getHeight)) * MIN_RELATIVE_HEIGHT;
 }
