@@ -1,0 +1,1 @@
+export { FallingActivityScreen as default } from '../../../features/stats/FallingActivityScreen.tsx';

@@ -1,0 +1,1 @@
+export { StormRecordScreen as default } from '../../../features/stats/StormRecordScreen.tsx';

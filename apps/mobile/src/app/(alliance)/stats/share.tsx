@@ -1,0 +1,1 @@
+export { ShareRecapScreen as default } from '../../../features/stats/ShareRecapScreen.tsx';

@@ -1,0 +1,81 @@
+import {
+  BASELINE_WEEK_COUNT,
+  listActivityWeeks,
+  listFallingMembers,
+  MIN_DECLINE_RATIO,
+  RECENT_WEEK_COUNT,
+  type FallingMember,
+} from '@alliance/core/stats/fallingActivity';
+import { router } from 'expo-router';
+import { t } from 'i18next';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Banner } from '../../ui/Banner.tsx';
+import { Chip } from '../../ui/Chip.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { StackHeader } from '../../ui/headers.tsx';
+import { ScreenFrame, ScrollArea } from '../../ui/Screen.tsx';
+import { SectionedList } from '../../ui/SectionedList.tsx';
+import { ProGate } from '../pro/ProGate.tsx';
+import { MemberRow } from '../shared/MemberRow.tsx';
+import { formatMetricValue, formatPercent, formatSignedPercent } from './formatStats.ts';
+import { useStatsContext } from './useStatsContext.ts';
+import { WeeksGate } from './WeeksGate.tsx';
+
+export const FallingActivityScreen = observer(function FallingActivityScreen(): ReactElement {
+  const weeks = listActivityWeeks(useStatsContext());
+  const header = <StackHeader title={t('stats.activity.title')} />;
+  return (
+    <ProGate feature="charts" screenHeader={header}>
+      <ScreenFrame header={header}>
+        <WeeksGate weeks={weeks} isPadded>
+          <FallingMemberList />
+        </WeeksGate>
+      </ScreenFrame>
+    </ProGate>
+  );
+});
+
+const FallingMemberList = observer(function FallingMemberList(): ReactElement {
+  const fallingMembers = listFallingMembers(useStatsContext());
+  if (fallingMembers.length === 0) {
+    return (
+      <ScrollArea>
+        <EmptyState icon={ThumbsUp} color="success" title={t('stats.activity.emptyTitle')} message={t('stats.activity.emptyMessage')} />
+      </ScrollArea>
+    );
+  }
+  const rule = t('stats.activity.rule', {
+    recentWeekCount: RECENT_WEEK_COUNT,
+    baselineWeekCount: BASELINE_WEEK_COUNT,
+    percent: formatPercent(MIN_DECLINE_RATIO),
+  });
+  return (
+    <SectionedList
+      header={<Banner icon={TrendingDown} message={rule} />}
+      sections={[{ key: 'members', items: fallingMembers }]}
+      getKey={({ member }) => member.id}
+      renderItem={(fallingMember) => <FallingMemberRow {...fallingMember} />}
+    />
+  );
+});
+
+function FallingMemberRow({ member, declines }: FallingMember): ReactElement {
+  const lines = declines.map(({ metric, baselineValue, recentValue }) =>
+    t('stats.activity.decline', {
+      metric: t(`stats.metrics.${metric}`),
+      from: formatMetricValue(metric, baselineValue),
+      to: formatMetricValue(metric, recentValue),
+    }),
+  );
+  return (
+    <MemberRow
+      member={member}
+      subtitle={lines.join('\n')}
+      trailing={declines[0] && <Chip label={formatSignedPercent(declines[0].ratio)} color="danger" />}
+      onPress={() => router.push(`/members/${member.id}`)}
+    />
+  );
+}
