@@ -2,6 +2,7 @@ import type { DemoContext } from './demoContext.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
 import { seedExercises } from './seedExercises.ts';
+import { seedFallingActivity } from './seedFallingActivity.ts';
 import { seedGoals } from './seedGoals.ts';
 import { seedKudos } from './seedKudos.ts';
 import { seedMembers } from './seedMembers.ts';
@@ -20,6 +21,7 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedExercises,
   seedShields,
   seedContributions,
+  seedFallingActivity,
   seedTrain,
   seedKudos,
   seedGoals,

@@ -25,6 +25,13 @@ export async function grantPro(server: TestServer, allianceId: string): Promise<
   });
 }
 
+/** Makes the alliance's Pro subscription end at `proUntil`. */
+export async function setProEndTime(server: TestServer, allianceId: string, proUntil: string): Promise<void> {
+  await writeAlliance(server.context, allianceId, async ({ records }) => {
+    records.put(allianceProfiles, { ...(await records.getOrThrow(allianceProfiles, {})), proUntil });
+  });
+}
+
 export async function getInviteCode(server: TestServer, allianceId: string): Promise<string> {
   return (await server.getRecords(allianceId).get(inviteCodes, {}))?.code ?? '';
 }

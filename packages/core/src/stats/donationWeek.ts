@@ -6,8 +6,8 @@ import { rankMembers } from './standings.ts';
 import { getMean } from './weeklyValues.ts';
 
 export interface DonationRow extends EntryRow {
-  /** Null for a member with no record. */
-  readonly position: number | null;
+  /** Omitted for a member with no record. */
+  readonly position?: number;
 }
 
 export interface DonationWeek extends EntrySummary {
@@ -31,7 +31,7 @@ export function getDonationWeek(view: RecordView, week: CalendarDate): DonationW
       const row = rowsByMember.get(member);
       return row ? [{ ...row, position }] : [];
     }),
-    unrecordedRows: rows.filter(({ value }) => value === null).map((row) => ({ ...row, position: null })),
+    unrecordedRows: rows.filter(({ value }) => value === null),
     minimum: getMinimum(view, 'donations', week),
     mean: getMean(rows.map(({ value }) => value)),
   };

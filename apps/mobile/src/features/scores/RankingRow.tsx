@@ -11,7 +11,7 @@ import { useAlliance } from '../shell/contexts.ts';
 
 const PODIUM_SIZE = 3;
 
-interface RankingRowProps extends Pick<ListRowProps, 'subtitle' | 'subtitleColor' | 'trailing'> {
+interface RankingRowProps extends Pick<ListRowProps, 'subtitle' | 'subtitleColor' | 'trailing' | 'onPress'> {
   readonly member: Member;
   /** Omitted for a member without a record. */
   readonly position?: number;

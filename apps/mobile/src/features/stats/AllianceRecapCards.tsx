@@ -20,8 +20,12 @@ import { RecordedAmount } from './RecordedAmount.tsx';
 import { StandingRow } from './StandingRow.tsx';
 import { useStatsContext } from './useStatsContext.ts';
 
-export const AllianceRecapCards = observer(function AllianceRecapCards({ week }: { readonly week: CalendarDate }): ReactElement {
-  const { actor, profile, isOfficer } = useAlliance();
+export const AllianceRecapCards = observer(function AllianceRecapCards({
+  week,
+}: {
+  readonly week: CalendarDate;
+}): ReactElement {
+  const { profile, isOfficer } = useAlliance();
   const recap = getAllianceRecap(useStatsContext(), week);
   const boards = listRecapBoards(recap, profile.resetTime);
   if (boards.length === 0) {
@@ -35,13 +39,13 @@ export const AllianceRecapCards = observer(function AllianceRecapCards({ week }:
       </RowGroup>
       <SectionHeader title={t('stats.recap.topPerformers')} />
       {boards.map((board) => (
-        <BoardCard key={board.key} board={board} ownMemberId={actor.memberId} />
+        <BoardCard key={board.key} board={board} />
       ))}
     </>
   );
 });
 
-function BoardCard({ board, ownMemberId }: { readonly board: RecapBoard; readonly ownMemberId: string }): ReactElement {
+function BoardCard({ board }: { readonly board: RecapBoard }): ReactElement {
   const { metric, title, subtitle, leaderboard, event } = board;
   const style = METRIC_STYLES[metric];
   const total =
@@ -52,9 +56,15 @@ function BoardCard({ board, ownMemberId }: { readonly board: RecapBoard; readonl
     );
   return (
     <RowGroup>
-      <ListRow title={title} subtitle={subtitle} leading={<IconTile {...style} />} trailing={total} onPress={event && (() => openEvent(event))} />
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile {...style} />}
+        trailing={total}
+        onPress={event && (() => openEvent(event))}
+      />
       {leaderboard.topPerformers.map(({ member, position, value }) => (
-        <StandingRow key={member.id} member={member} position={position} isOwn={member.id === ownMemberId}>
+        <StandingRow key={member.id} member={member} position={position}>
           <RecordedAmount value={value} />
         </StandingRow>
       ))}

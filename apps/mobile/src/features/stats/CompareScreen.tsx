@@ -28,7 +28,9 @@ import { WeeksGate } from './WeeksGate.tsx';
 type SideKey = keyof Sides;
 
 export function CompareScreen(): ReactElement {
-  const header = <StackHeader title={t('stats.compare.title')} subtitle={t('stats.recentWeeks', { count: CHART_WEEK_COUNT })} />;
+  const header = (
+    <StackHeader title={t('stats.compare.title')} subtitle={t('stats.recentWeeks', { count: CHART_WEEK_COUNT })} />
+  );
   return (
     <ProGate feature="charts" screenHeader={header}>
       <Screen header={header}>
@@ -45,7 +47,8 @@ const CompareContent = observer(function CompareContent(): ReactElement {
   const [metric, setMetric] = useState<StatMetric>('heroPower');
   const [pickedSide, setPickedSide] = useState<SideKey | null>(null);
   const weeks = listWeeks(getLastCompletedWeek(useStatsContext()), CHART_WEEK_COUNT);
-  const findMember = (id: unknown): Member | undefined => (typeof id === 'string' ? view.get(members, { id }) : undefined);
+  const findMember = (id: unknown): Member | undefined =>
+    typeof id === 'string' ? view.get(members, { id }) : undefined;
   const sides: Sides = { first: findMember(first) ?? ownMember, second: findMember(second) ?? null };
 
   function selectAllianceMean(): void {
@@ -64,7 +67,14 @@ const CompareContent = observer(function CompareContent(): ReactElement {
         <SectionHeader title={t('stats.compare.sideBySide')} trailing={t('stats.compare.tapHint')} />
         <RowGroup>
           {STAT_METRICS.map((option) => (
-            <ComparisonRow key={option} sides={sides} metric={option} weeks={weeks} isSelected={option === metric} onPress={() => setMetric(option)} />
+            <ComparisonRow
+              key={option}
+              sides={sides}
+              metric={option}
+              weeks={weeks}
+              isSelected={option === metric}
+              onPress={() => setMetric(option)}
+            />
           ))}
         </RowGroup>
         <Footnote>{t('stats.compare.note')}</Footnote>
@@ -76,7 +86,11 @@ const CompareContent = observer(function CompareContent(): ReactElement {
           header={
             pickedSide === 'second' && (
               <RowGroup>
-                <ListRow title={getSideName(null)} leading={<IconTile icon={Users} color={SIDE_COLORS.second} />} onPress={selectAllianceMean} />
+                <ListRow
+                  title={getSideName(null)}
+                  leading={<IconTile icon={Users} color={SIDE_COLORS.second} />}
+                  onPress={selectAllianceMean}
+                />
               </RowGroup>
             )
           }
@@ -98,7 +112,11 @@ function SideButton({ sideKey, sides, onPress }: SideButtonProps): ReactElement 
   const name = getSideName(sides[sideKey]);
   const color = SIDE_COLORS[sideKey];
   return (
-    <Touchable aria-label={t('stats.compare.change', { name })} onPress={() => onPress(sideKey)} style={[styles.sideButton, { backgroundColor: getTint(color) }]}>
+    <Touchable
+      aria-label={t('stats.compare.change', { name })}
+      onPress={() => onPress(sideKey)}
+      style={[styles.sideButton, { backgroundColor: getTint(color) }]}
+    >
       <Text variant="bodyStrong" color={color} numberOfLines={2} style={styles.sideName}>
         {name}
       </Text>
@@ -108,6 +126,14 @@ function SideButton({ sideKey, sides, onPress }: SideButtonProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  sideButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, minHeight: 52, paddingHorizontal: spacing.card, borderRadius: radii.button },
+  sideButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    minHeight: 52,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.button,
+  },
   sideName: { flex: 1 },
 });

@@ -32,7 +32,11 @@ export function getSideName(member: Member | null): string {
   return member?.name ?? t('stats.compare.average');
 }
 
-export const ComparisonChart = observer(function ComparisonChart({ sides, metric, weeks }: ComparisonProps): ReactElement {
+export const ComparisonChart = observer(function ComparisonChart({
+  sides,
+  metric,
+  weeks,
+}: ComparisonProps): ReactElement {
   const context = useStatsContext();
   function createSeries(sideKey: keyof Sides): ChartSeries {
     const { values } = getComparedSeries(context, sides[sideKey], metric, weeks);
@@ -56,20 +60,36 @@ interface ComparisonRowProps extends ComparisonProps {
 }
 
 /** The higher of the two values has its side's colour. */
-export const ComparisonRow = observer(function ComparisonRow({ sides, metric, weeks, isSelected, onPress }: ComparisonRowProps): ReactElement {
+export const ComparisonRow = observer(function ComparisonRow({
+  sides,
+  metric,
+  weeks,
+  isSelected,
+  onPress,
+}: ComparisonRowProps): ReactElement {
   const context = useStatsContext();
   const firstValue = getComparedSeries(context, sides.first, metric, weeks).summaryValue;
   const secondValue = getComparedSeries(context, sides.second, metric, weeks).summaryValue;
   const difference = firstValue === null || secondValue === null ? 0 : firstValue - secondValue;
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.row, isSelected && styles.selectedRow]}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
       <Text variant="number" color={difference > 0 ? SIDE_COLORS.first : 'textSecondary'} style={styles.value}>
         {formatMetricValue(metric, firstValue)}
       </Text>
       <Text variant="captionStrong" align="center" style={styles.label}>
         {t(`stats.metrics.${metric}`)}
       </Text>
-      <Text variant="number" color={difference < 0 ? SIDE_COLORS.second : 'textSecondary'} align="right" style={styles.value}>
+      <Text
+        variant="number"
+        color={difference < 0 ? SIDE_COLORS.second : 'textSecondary'}
+        align="right"
+        style={styles.value}
+      >
         {formatMetricValue(metric, secondValue)}
       </Text>
     </Touchable>

@@ -52,7 +52,6 @@ const DonationList = observer(function DonationList({ week }: { readonly week: C
       <StandingRow
         member={member}
         position={position}
-        isOwn={member.id === actor.memberId}
         subtitle={shortfall > 0 ? t('stats.donations.short', { amount: formatAmount(shortfall) }) : undefined}
         subtitleColor={shortfall > 0 ? 'danger' : undefined}
       >
@@ -81,7 +80,12 @@ const DonationList = observer(function DonationList({ week }: { readonly week: C
             </>
           }
           sections={[
-            { key: 'recorded', title: t('stats.donations.recorded'), trailing: recordedRows.length, items: recordedRows },
+            {
+              key: 'recorded',
+              title: t('stats.donations.recorded'),
+              trailing: recordedRows.length,
+              items: recordedRows,
+            },
             { key: 'unrecorded', title: t('common.noRecord'), trailing: unrecordedRows.length, items: unrecordedRows },
           ]}
           getKey={({ member }) => member.id}
@@ -90,7 +94,11 @@ const DonationList = observer(function DonationList({ week }: { readonly week: C
       )}
       {isOfficer && (
         <Footer>
-          <Button label={t('stats.donations.enter')} icon={Pencil} onPress={() => router.push(`/records/donations?date=${week}`)} />
+          <Button
+            label={t('stats.donations.enter')}
+            icon={Pencil}
+            onPress={() => router.push(`/records/donations?date=${week}`)}
+          />
         </Footer>
       )}
     </>

@@ -43,7 +43,12 @@ const FallingMemberList = observer(function FallingMemberList(): ReactElement {
   if (fallingMembers.length === 0) {
     return (
       <ScrollArea>
-        <EmptyState icon={ThumbsUp} color="success" title={t('stats.activity.emptyTitle')} message={t('stats.activity.emptyMessage')} />
+        <EmptyState
+          icon={ThumbsUp}
+          color="success"
+          title={t('stats.activity.emptyTitle')}
+          message={t('stats.activity.emptyMessage')}
+        />
       </ScrollArea>
     );
   }

@@ -41,7 +41,10 @@ export const MeTab = observer(function MeTab(): ReactElement {
       <WeeksGate weeks={weeks}>
         <OwnChart metric={hasOnlyTotalPower ? 'totalPower' : 'heroPower'} weeks={weeks} />
         <LastWeekSection />
-        <Section title={t('stats.me.byWeek')} trailing={<MetricMenuButton metrics={STAT_METRICS} metric={metric} onChange={setMetric} />}>
+        <Section
+          title={t('stats.me.byWeek')}
+          trailing={<MetricMenuButton metrics={STAT_METRICS} metric={metric} onChange={setMetric} />}
+        >
           <OwnChart key={metric} metric={metric} weeks={weeks} />
         </Section>
         <OwnChart metric="participation" weeks={weeks} />
@@ -65,7 +68,10 @@ export const MeTab = observer(function MeTab(): ReactElement {
   );
 });
 
-const OwnChart = observer(function OwnChart({ metric, weeks }: WeeksProps & { readonly metric: StatMetric }): ReactElement {
+const OwnChart = observer(function OwnChart({
+  metric,
+  weeks,
+}: WeeksProps & { readonly metric: StatMetric }): ReactElement {
   const values = getMemberSeries(useStatsContext(), useAlliance().ownMember, metric, weeks);
   return <MetricChart metric={metric} weeks={weeks} values={values} />;
 });
@@ -93,13 +99,19 @@ const AttendanceSection = observer(function AttendanceSection({ weeks }: WeeksPr
       <RowGroup>
         <ListRow
           title={t('stats.metrics.participation')}
-          subtitle={heldCount > 0 ? t('stats.recap.recordedEvents', { recordedCount, count: heldCount }) : t('stats.me.noEvents')}
+          subtitle={
+            heldCount > 0
+              ? t('stats.recap.recordedEvents', { recordedCount, count: heldCount })
+              : t('stats.me.noEvents')
+          }
           leading={<IconTile {...METRIC_STYLES.participation} />}
           trailing={<Text variant="number">{formatPercent(ratio)}</Text>}
         />
         <ListRow
           title={t('stats.me.reliability')}
-          subtitle={expectedCount > 0 ? t('stats.me.reliabilityDetail', { playedCount, expectedCount }) : t('stats.me.noStarts')}
+          subtitle={
+            expectedCount > 0 ? t('stats.me.reliabilityDetail', { playedCount, expectedCount }) : t('stats.me.noStarts')
+          }
           leading={<IconTile icon={ShieldCheck} color="shield" />}
           trailing={<Text variant="number">{formatPercent(reliabilityRatio)}</Text>}
         />

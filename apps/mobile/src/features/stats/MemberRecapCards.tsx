@@ -26,7 +26,9 @@ export function MemberEventsCard({ recap, resetTime }: MemberEventsCardProps): R
     <RowGroup>
       <ParticipationSummary
         ratio={ratio}
-        title={hasEvents ? t('stats.recap.recordedEvents', { recordedCount, count: heldCount }) : t('stats.recap.noEvents')}
+        title={
+          hasEvents ? t('stats.recap.recordedEvents', { recordedCount, count: heldCount }) : t('stats.recap.noEvents')
+        }
         detail={t(hasEvents ? 'stats.recap.noRecordNote' : 'stats.recap.noEventsDetail')}
       />
       {recap.results.map((result) => (
@@ -36,14 +38,29 @@ export function MemberEventsCard({ recap, resetTime }: MemberEventsCardProps): R
   );
 }
 
-function EventResultRow({ result, resetTime }: { readonly result: EventResult; readonly resetTime: TimeOfDay }): ReactElement {
+function EventResultRow({
+  result,
+  resetTime,
+}: {
+  readonly result: EventResult;
+  readonly resetTime: TimeOfDay;
+}): ReactElement {
   const { event, match, placement, isRecorded } = result;
   return (
     <ListRow
       title={t(`stats.metrics.${event.kind}`)}
-      subtitle={joinDetails([formatEventWeekday(event, resetTime, match?.startsAt), placement && formatPlacement(placement)])}
+      subtitle={joinDetails([
+        formatEventWeekday(event, resetTime, match?.startsAt),
+        placement && formatPlacement(placement),
+      ])}
       leading={<IconTile {...METRIC_STYLES[event.kind]} />}
-      trailing={isRecorded && !placement ? <Chip label={t('stats.recap.noTotal')} /> : <RecordedAmount value={placement?.value ?? null} />}
+      trailing={
+        isRecorded && !placement ? (
+          <Chip label={t('stats.recap.noTotal')} />
+        ) : (
+          <RecordedAmount value={placement?.value ?? null} />
+        )
+      }
       onPress={() => openEvent(event, match)}
     />
   );

@@ -16,7 +16,14 @@ interface MenuButtonProps<TValue> {
 }
 
 /** A pill that shows the chosen value and opens a menu of the others. */
-export function MenuButton<TValue>({ label, values, value, getLabel, getIcon, onChange }: MenuButtonProps<TValue>): ReactElement {
+export function MenuButton<TValue>({
+  label,
+  values,
+  value,
+  getLabel,
+  getIcon,
+  onChange,
+}: MenuButtonProps<TValue>): ReactElement {
   const { showMenu } = useDialogs();
   const items = values.map((option) => ({
     label: getLabel(option),

@@ -10,7 +10,11 @@ interface MetricMenuButtonProps<TMetric> {
   readonly onChange: (metric: TMetric) => void;
 }
 
-export function MetricMenuButton<TMetric extends StatMetric>({ metrics, metric, onChange }: MetricMenuButtonProps<TMetric>): ReactElement {
+export function MetricMenuButton<TMetric extends StatMetric>({
+  metrics,
+  metric,
+  onChange,
+}: MetricMenuButtonProps<TMetric>): ReactElement {
   return (
     <MenuButton
       label={t('stats.metric')}

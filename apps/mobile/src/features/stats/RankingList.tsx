@@ -40,7 +40,7 @@ export const RankingList = observer(function RankingList({ subject, weeks }: Ran
   }
 
   function renderItem(item: RankingItem): ReactElement {
-    return <RankingRow {...item} subject={subject} weeks={weeks} isOwn={item.member.id === ownMember.id} />;
+    return <RankingItemRow {...item} subject={subject} weeks={weeks} />;
   }
 
   const ownStanding = standings.find(({ member }) => member.id === ownMember.id);
@@ -67,18 +67,25 @@ function getItemKey({ member }: RankingItem): string {
   return member.id;
 }
 
-function RankingRow({ member, standing, subject, weeks, isOwn }: RankingItem & RankingListProps & { readonly isOwn: boolean }): ReactElement {
+function RankingItemRow({ member, standing, subject, weeks }: RankingItem & RankingListProps): ReactElement {
   if (!standing) {
     return (
-      <StandingRow member={member} position={null} isOwn={isOwn}>
+      <StandingRow member={member}>
         <RecordedAmount value={null} />
       </StandingRow>
     );
   }
   const { position, value, powerChange, recordedWeekCount = weeks.length } = standing;
-  const gapNote = recordedWeekCount < weeks.length ? t('stats.rankings.recordedWeeks', { recordedWeekCount, count: weeks.length }) : undefined;
+  const gapNote =
+    recordedWeekCount < weeks.length
+      ? t('stats.rankings.recordedWeeks', { recordedWeekCount, count: weeks.length })
+      : undefined;
   return (
-    <StandingRow member={member} position={position} isOwn={isOwn} subtitle={powerChange === undefined ? gapNote : formatSignedAmount(powerChange)}>
+    <StandingRow
+      member={member}
+      position={position}
+      subtitle={powerChange === undefined ? gapNote : formatSignedAmount(powerChange)}
+    >
       {subject.type === 'growth' ? (
         <Text variant="number" color={value < 0 ? 'danger' : 'success'}>
           {formatSignedPercent(value)}

@@ -1,4 +1,9 @@
-import { listPeriodWeeks, RANKING_PERIODS, type RankingPeriod, type RankingSubject } from '@alliance/core/stats/rankings';
+import {
+  listPeriodWeeks,
+  RANKING_PERIODS,
+  type RankingPeriod,
+  type RankingSubject,
+} from '@alliance/core/stats/rankings';
 import { t } from 'i18next';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { observer } from 'mobx-react-lite';
@@ -18,10 +23,23 @@ type Board = (typeof BOARDS)[number];
 
 /** The two Storms and the three Exercises score on different scales, so each is ranked by itself. */
 const SUBJECTS_BY_BOARD: Record<Board, readonly [RankingSubject, ...RankingSubject[]]> = {
-  power: [{ type: 'power', metric: 'heroPower' }, { type: 'power', metric: 'totalPower' }],
-  growth: [{ type: 'growth', metric: 'heroPower' }, { type: 'growth', metric: 'totalPower' }],
-  storms: [{ type: 'sum', metric: 'desert' }, { type: 'sum', metric: 'canyon' }],
-  exercise: [{ type: 'sum', metric: 'marshal' }, { type: 'sum', metric: 'sandworm' }, { type: 'sum', metric: 'plague' }],
+  power: [
+    { type: 'power', metric: 'heroPower' },
+    { type: 'power', metric: 'totalPower' },
+  ],
+  growth: [
+    { type: 'growth', metric: 'heroPower' },
+    { type: 'growth', metric: 'totalPower' },
+  ],
+  storms: [
+    { type: 'sum', metric: 'desert' },
+    { type: 'sum', metric: 'canyon' },
+  ],
+  exercise: [
+    { type: 'sum', metric: 'marshal' },
+    { type: 'sum', metric: 'sandworm' },
+    { type: 'sum', metric: 'plague' },
+  ],
   vs: [{ type: 'sum', metric: 'vs' }],
   donations: [{ type: 'sum', metric: 'donations' }],
 };
@@ -43,7 +61,11 @@ export const RankingsTab = observer(function RankingsTab(): ReactElement {
         </ScrollView>
         <Row wraps gap={0} style={[styles.margins, styles.menus]}>
           {subjects.length > 1 && (
-            <MetricMenuButton metrics={subjects.map((option) => option.metric)} metric={subject.metric} onChange={setMetric} />
+            <MetricMenuButton
+              metrics={subjects.map((option) => option.metric)}
+              metric={subject.metric}
+              onChange={setMetric}
+            />
           )}
           {hasPeriod && (
             <MenuButton

@@ -27,7 +27,10 @@ interface WeekProps {
 }
 
 /** The recap as one picture, which names its alliance and week since it is seen outside the app. */
-export const RecapPoster = observer(function RecapPoster({ week, scope }: WeekProps & { readonly scope: RecapScope }): ReactElement {
+export const RecapPoster = observer(function RecapPoster({
+  week,
+  scope,
+}: WeekProps & { readonly scope: RecapScope }): ReactElement {
   const { profile, ownMember } = useAlliance();
   const allianceName = t('stats.share.allianceName', { tag: profile.tag, name: profile.name });
   const isOwn = scope === 'mine';
@@ -39,7 +42,9 @@ export const RecapPoster = observer(function RecapPoster({ week, scope }: WeekPr
         </Text>
         <Column gap={0}>
           <Text variant="title">{isOwn ? ownMember.name : allianceName}</Text>
-          <Text color="textSecondary">{joinDetails([isOwn ? allianceName : null, formatWeekRange(week, { hasYear: true })])}</Text>
+          <Text color="textSecondary">
+            {joinDetails([isOwn ? allianceName : null, formatWeekRange(week, { hasYear: true })])}
+          </Text>
         </Column>
       </HeroCard>
       {isOwn ? <OwnPosterCards week={week} /> : <AlliancePosterCard week={week} />}
@@ -78,7 +83,13 @@ const AlliancePosterCard = observer(function AlliancePosterCard({ week }: WeekPr
             title={best?.member.name ?? title}
             subtitle={best && t('stats.share.bestIn', { title })}
             leading={<IconTile {...METRIC_STYLES[metric]} />}
-            trailing={best ? <Text variant="number">{formatCompactAmount(best.value)}</Text> : <RecordedAmount value={leaderboard.total} />}
+            trailing={
+              best ? (
+                <Text variant="number">{formatCompactAmount(best.value)}</Text>
+              ) : (
+                <RecordedAmount value={leaderboard.total} />
+              )
+            }
           />
         );
       })}

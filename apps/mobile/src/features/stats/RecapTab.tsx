@@ -25,7 +25,9 @@ export const RecapTab = observer(function RecapTab(): ReactElement {
         <WeekStepper week={week} latestWeek={latestWeek} onChange={(newWeek) => router.setParams({ week: newWeek })} />
         <RecapScopeChips scope={scope} onChange={(newScope) => router.setParams({ scope: newScope })} />
       </Column>
-      <WeeksGate weeks={[week]}>{scope === 'mine' ? <OwnRecap week={week} /> : <AllianceRecapCards week={week} />}</WeeksGate>
+      <WeeksGate weeks={[week]}>
+        {scope === 'mine' ? <OwnRecap week={week} /> : <AllianceRecapCards week={week} />}
+      </WeeksGate>
     </ScrollArea>
   );
 });

@@ -36,7 +36,9 @@ function SharePreview({ week, scope }: { readonly week: CalendarDate; readonly s
   const { sharing, showToast } = useServices();
   const posterRef = useRef<ViewHandle>(null);
   function sharePoster(): Promise<void> {
-    return sharing.shareView(posterRef, `recap-${week}`).catch(() => showToast({ kind: 'error', title: t('stats.share.failed') }));
+    return sharing
+      .shareView(posterRef, `recap-${week}`)
+      .catch(() => showToast({ kind: 'error', title: t('stats.share.failed') }));
   }
   return (
     <>

@@ -60,7 +60,11 @@ const HeaderActions = observer(function HeaderActions({ tabName }: { readonly ta
   const shareLink = tabName === 'recap' ? `/stats/share?week=${week}&scope=${scope}` : '/stats/share';
   return (
     <>
-      <IconButton icon={ChartSpline} label={t('stats.allianceStats')} onPress={() => showMenu({ title: t('stats.allianceStats'), items })} />
+      <IconButton
+        icon={ChartSpline}
+        label={t('stats.allianceStats')}
+        onPress={() => showMenu({ title: t('stats.allianceStats'), items })}
+      />
       <IconButton icon={Share} label={t('stats.share.title')} onPress={() => router.push(shareLink)} />
     </>
   );

@@ -63,7 +63,10 @@ function RecordSummary({ matches }: { readonly matches: readonly StormMatch[] })
             {t('stats.record.allTime')}
           </Text>
           {streak && streak.length > 1 && (
-            <Chip label={t(`stats.record.streak.${streak.result}`, { count: streak.length })} color={RESULT_COLORS[streak.result]} />
+            <Chip
+              label={t(`stats.record.streak.${streak.result}`, { count: streak.length })}
+              color={RESULT_COLORS[streak.result]}
+            />
           )}
         </Row>
         <Text variant="hero">{t('stats.record.winRate', { percent: formatPercent(winRatio) })}</Text>
@@ -90,12 +93,21 @@ function RecordSummary({ matches }: { readonly matches: readonly StormMatch[] })
   );
 }
 
-function ResultRow({ match, currentTime }: { readonly match: StormMatch; readonly currentTime: Timestamp }): ReactElement {
+function ResultRow({
+  match,
+  currentTime,
+}: {
+  readonly match: StormMatch;
+  readonly currentTime: Timestamp;
+}): ReactElement {
   const { type, startsAt, opponent, result } = match;
   return (
     <ListRow
       title={getShortMatchTitle(match)}
-      subtitle={joinDetails([formatLocalDay(startsAt, currentTime), opponent && t('stats.record.versus', { opponent })])}
+      subtitle={joinDetails([
+        formatLocalDay(startsAt, currentTime),
+        opponent && t('stats.record.versus', { opponent }),
+      ])}
       leading={<IconTile {...METRIC_STYLES[type]} />}
       trailing={result && <Chip label={t(`storms.results.${result}`)} color={RESULT_COLORS[result]} />}
       onPress={() => openMatchResults(match)}

@@ -29,7 +29,10 @@ export const TrendsScreen = observer(function TrendsScreen(): ReactElement {
         <WeeksGate key={weekCount} weeks={weeks}>
           <AllianceChart metric="heroPower" weeks={weeks} />
           <AllianceChart metric="participation" weeks={weeks} />
-          <Section title={t('stats.me.byWeek')} trailing={<MetricMenuButton metrics={STAT_METRICS} metric={metric} onChange={setMetric} />}>
+          <Section
+            title={t('stats.me.byWeek')}
+            trailing={<MetricMenuButton metrics={STAT_METRICS} metric={metric} onChange={setMetric} />}
+          >
             <AllianceChart key={metric} metric={metric} weeks={weeks} />
           </Section>
           <Footnote>{t('stats.trends.note')}</Footnote>

@@ -48,7 +48,9 @@ export function WeekStepper({ week, latestWeek, onChange }: WeekStepperProps): R
         isDisabled={week >= latestWeek}
         onPress={() => onChange(addWeeks(week, 1))}
       />
-      {isPickerOpen && <WeekPicker week={week} latestWeek={latestWeek} onChange={onChange} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <WeekPicker week={week} latestWeek={latestWeek} onChange={onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
     </Row>
   );
 }

@@ -52,7 +52,11 @@ export function formatWeekRange(week: CalendarDate, { hasYear = false } = {}): s
 }
 
 /** A Storm's weekday is that of the device. An Exercise has a game day and no time. */
-export function formatEventWeekday(event: HeldEvent, resetTime: TimeOfDay, startsAt: Timestamp = event.startsAt): string {
+export function formatEventWeekday(
+  event: HeldEvent,
+  resetTime: TimeOfDay,
+  startsAt: Timestamp = event.startsAt,
+): string {
   return formatWeekday(event.matches.length > 0 ? getLocalDate(startsAt) : getGameDay(startsAt, resetTime));
 }
 

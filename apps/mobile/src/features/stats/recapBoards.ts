@@ -42,7 +42,10 @@ export function listRecapBoards(recap: AllianceRecap, resetTime: TimeOfDay): Rec
     subtitle: t('stats.recap.kudosCount', { count: recap.kudos.recordedCount }),
     leaderboard: recap.kudos,
   };
-  return [...eventBoards, ...[...contributionBoards, kudosBoard].filter(({ leaderboard }) => leaderboard.total !== null)];
+  return [
+    ...eventBoards,
+    ...[...contributionBoards, kudosBoard].filter(({ leaderboard }) => leaderboard.total !== null),
+  ];
 }
 
 export function describeAllianceWeek({ events, stormResults }: AllianceRecap): { title: string; detail: string } {

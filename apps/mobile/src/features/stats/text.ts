@@ -76,7 +76,14 @@ export const statsText = {
   },
   rankings: {
     board: 'Ranking',
-    boards: { power: 'Power', growth: 'Growth', storms: 'Storms', exercise: 'Exercise', vs: 'VS', donations: 'Donations' },
+    boards: {
+      power: 'Power',
+      growth: 'Growth',
+      storms: 'Storms',
+      exercise: 'Exercise',
+      vs: 'VS',
+      donations: 'Donations',
+    },
     period: 'Period',
     periods: { thisWeek: 'This week', lastWeek: 'Last week', fourWeeks: 'Last 4 weeks', twelveWeeks: 'Last 12 weeks' },
     recordedWeeks: '{{recordedWeekCount}} of {{count}} weeks',
