@@ -19,7 +19,7 @@ test('a chart describes a week without a reading as "No record", and reads out a
   const chart = phone.page.getByRole('img', { name: /^Hero power by week/ });
 
   await expect(chart).toHaveAccessibleName(/26 Oct: 150.0M\. 2 Nov: No record\./);
-  await chart.click({ position: { x: 10, y: 60 } });
+  await chart.click({ position: { x: 44, y: 60 } });
 
   await expect(phone.getText('Week of 26 Oct')).toBeVisible();
   await expect(phone.getText('150.0M')).toBeVisible();

@@ -42,8 +42,8 @@ test('ignores a baseline of fewer than three records', () => {
   expect(listFallingMembers(createDonatingAlliance([100, 100, null, null, null, null, 0, 0, 0]).context)).toEqual([]);
 });
 
-test('never takes missing records for a decline', () => {
-  fc.assert(
+test('never takes missing records for a decline', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.constantFrom(100, null), { minLength: 9, maxLength: 9 }), (amounts) => {
       expect(listFallingMembers(createDonatingAlliance(amounts).context)).toEqual([]);
     }),

@@ -67,9 +67,9 @@ describe('listHeldEvents', () => {
     expect(eventCounts).toEqual([1, 0]);
   });
 
-  test('puts every match in exactly the week of its start, in any time zone and across clock changes', () => {
+  test('puts every match in exactly the week of its start, in any time zone and across clock changes', async () => {
     const timeZones = fc.constantFrom('Europe/Berlin', 'America/Los_Angeles', 'Pacific/Kiritimati', 'Asia/Kolkata');
-    fc.assert(
+    await fc.assert(
       fc.property(timeZones, fc.nat(6 * 7 * 48), (timeZone, halfHourCount) => {
         const alliance = new StatsAlliance();
         const { startsAt } = alliance.putMatch({

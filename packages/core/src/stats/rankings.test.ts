@@ -9,8 +9,8 @@ import { getStreak, listDecidedMatches } from './stormRecord.ts';
 
 const TWO_WEEKS = ['2026-12-28', LAST_WEEK];
 
-test('a position is one more than the number of higher values', () => {
-  fc.assert(
+test('a position is one more than the number of higher values', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.option(fc.nat(5))), (values) => {
       const alliance = new StatsAlliance();
       const players = values.map((heroPower) => alliance.addMember({ heroPower }));

@@ -150,12 +150,12 @@ describe('getAllianceRecap', () => {
     });
   });
 
-  test('has the participation counts of all members added together', () => {
+  test('has the participation counts of all members added together', async () => {
     const playerArbitrary = fc.record({
       joinDayIndex: fc.integer({ min: -2, max: 7 }),
       values: fc.array(fc.option(fc.nat(3), { freq: 2 }), { minLength: 3, maxLength: 3 }),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(playerArbitrary, { maxLength: 8 }), (players) => {
         const alliance = new StatsAlliance();
         const events = [alliance.putExercise(), alliance.putMatch(), alliance.putMatch({ type: 'canyon' })];

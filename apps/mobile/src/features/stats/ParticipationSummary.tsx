@@ -16,7 +16,7 @@ interface ParticipationSummaryProps {
 export function ParticipationSummary({ ratio, title, detail }: ParticipationSummaryProps): ReactElement {
   return (
     <Row gap={spacing.card} style={styles.row}>
-      <ProgressRing fraction={ratio ?? 0} color={ratio === null ? 'textMuted' : 'success'} size={68}>
+      <ProgressRing fraction={ratio ?? 0} color={ratio === null ? 'textMuted' : 'success'} size={72}>
         <Text variant="number" allowFontScaling={false}>
           {formatPercent(ratio)}
         </Text>

@@ -59,7 +59,7 @@ export const RankingsTab = observer(function RankingsTab(): ReactElement {
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.margins}>
           <ChoiceChips label={t('stats.rankings.board')} options={boardOptions} value={board} onChange={setBoard} />
         </ScrollView>
-        <Row wraps gap={0} style={[styles.margins, styles.menus]}>
+        <Row wraps style={styles.margins}>
           {subjects.length > 1 && (
             <MetricMenuButton
               metrics={subjects.map((option) => option.metric)}
@@ -89,5 +89,4 @@ export const RankingsTab = observer(function RankingsTab(): ReactElement {
 const styles = StyleSheet.create({
   controls: { marginTop: -spacing.tiny, paddingBottom: spacing.small },
   margins: { paddingHorizontal: spacing.screen },
-  menus: { columnGap: spacing.small },
 });

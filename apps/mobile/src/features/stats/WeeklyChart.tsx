@@ -9,7 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { WeeklyPlot, type WeeklyPlotProps } from './WeeklyPlot.tsx';
+import { AXIS_LABEL_WIDTH, WeeklyPlot, type WeeklyPlotProps } from './WeeklyPlot.tsx';
 
 const PLOT_HEIGHT = 128;
 
@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.small },
   titleRow: { minHeight: 24 },
   plot: { height: PLOT_HEIGHT },
-  weekLabels: { paddingTop: spacing.tiny },
+  weekLabels: { paddingTop: spacing.tiny, paddingLeft: AXIS_LABEL_WIDTH },
 });

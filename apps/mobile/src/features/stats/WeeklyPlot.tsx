@@ -17,9 +17,10 @@ import {
 import { colors, getTint, type ColorName } from '../../ui/theme.ts';
 
 const AXIS_FONT_SIZE = 11;
-/** Leaves room for the axis labels, which are drawn inside the plot. */
-const BAR_PADDING = { left: 52, right: 14, top: 18 };
-const LINE_PADDING = { left: 8, right: 8, top: 20, bottom: 20 };
+/** The axis labels are drawn inside the plot, to the left of the first week. */
+export const AXIS_LABEL_WIDTH = 40;
+const BAR_PADDING = { left: AXIS_LABEL_WIDTH + 12, right: 14, top: 18 };
+const LINE_PADDING = { left: AXIS_LABEL_WIDTH + 6, right: 8, top: 20, bottom: 20 };
 /** A horizontal drag reads values, and a vertical one scrolls the screen. */
 const PRESS_CONFIG = {
   tap: true,

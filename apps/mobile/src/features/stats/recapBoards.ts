@@ -2,7 +2,7 @@ import type { HeldEvent } from '@alliance/core/stats/heldEvents';
 import type { AllianceRecap, Leaderboard } from '@alliance/core/stats/recap';
 import type { TimeOfDay } from '@alliance/core/time/calendar';
 import { t } from 'i18next';
-import { formatEventWeekday, joinDetails } from './formatStats.ts';
+import { formatEventWeekday, formatPercent, joinDetails } from './formatStats.ts';
 import type { METRIC_STYLES } from './metricStyles.ts';
 
 export interface RecapBoard {
@@ -48,14 +48,10 @@ export function listRecapBoards(recap: AllianceRecap, resetTime: TimeOfDay): Rec
   ];
 }
 
-export function describeAllianceWeek({ events, stormResults }: AllianceRecap): { title: string; detail: string } {
+export function describeAllianceWeek({ events, participation, stormResults }: AllianceRecap): { title: string; detail: string } {
   const { winCount, lossCount, winRatio } = stormResults;
   if (events.length === 0) return { title: t('stats.recap.noEvents'), detail: t('stats.recap.noRecordNote') };
-  return {
-    title: t('stats.recap.eventsHeld', { count: events.length }),
-    detail: joinDetails([
-      t('stats.recap.allianceParticipation'),
-      winRatio === null ? null : t('stats.recap.stormResults', { winCount, lossCount }),
-    ]),
-  };
+  const lines = [t('stats.recap.allianceParticipation', { percent: formatPercent(participation.ratio) })];
+  if (winRatio !== null) lines.push(t('stats.recap.stormResults', { winCount, lossCount }));
+  return { title: t('stats.recap.eventsHeld', { count: events.length }), detail: lines.join('\n') };
 }

@@ -1,3 +1,6 @@
+import { exercisesText } from '../exercises/text.ts';
+import { stormsText } from '../storms/text.ts';
+
 export const statsText = {
   tabs: { label: 'Stats', me: 'Me', recap: 'Recap', rankings: 'Rankings', donations: 'Donations' },
   metric: 'Statistic',
@@ -7,11 +10,8 @@ export const statsText = {
     participation: 'Participation',
     vs: 'VS points',
     donations: 'Donations',
-    desert: 'Desert Storm',
-    canyon: 'Canyon Storm',
-    marshal: 'Marshal’s Guard',
-    sandworm: 'Sandworm Battle',
-    plague: 'Plague Marauder',
+    ...stormsText.types,
+    ...exercisesText.kinds,
   },
   kudos: 'Kudos',
   lastWeek: 'Last week',
@@ -59,7 +59,7 @@ export const statsText = {
     eventsHeld_one: '{{count}} event held',
     eventsHeld_other: '{{count}} events held',
     stormResults: 'Storms: {{winCount}} won, {{lossCount}} lost',
-    allianceParticipation: 'Alliance participation',
+    allianceParticipation: '{{percent}} participation',
     topPerformers: 'Top performers',
     recordedCount: '{{count}} recorded',
     kudosCount_one: '{{count}} teammate thanked',
@@ -115,7 +115,7 @@ export const statsText = {
   },
   trends: {
     title: 'Alliance trends',
-    summary: 'Power, scores and participation over time',
+    summary: 'Power, scores and participation',
     range: 'Time range',
     subtitle: 'Average per member',
     note: 'Amounts are the average of the members with a record, in completed weeks.',
