@@ -48,7 +48,10 @@ export function listRecapBoards(recap: AllianceRecap, resetTime: TimeOfDay): Rec
   ];
 }
 
-export function describeAllianceWeek({ events, participation, stormResults }: AllianceRecap): { title: string; detail: string } {
+export function describeAllianceWeek({ events, participation, stormResults }: AllianceRecap): {
+  title: string;
+  detail: string;
+} {
   const { winCount, lossCount, winRatio } = stormResults;
   if (events.length === 0) return { title: t('stats.recap.noEvents'), detail: t('stats.recap.noRecordNote') };
   const lines = [t('stats.recap.allianceParticipation', { percent: formatPercent(participation.ratio) })];
