@@ -1,13 +1,14 @@
 import { HEARTBEAT_INTERVAL_MILLISECONDS, SocketMessageSchema, type SocketMessage } from '@alliance/core/sync/protocol';
 import * as v from 'valibot';
 import { getRetryDelay } from './retryDelay.ts';
+import type { Socket } from './syncServices.ts';
 
 const SILENCE_TIMEOUT_MILLISECONDS = 2.5 * HEARTBEAT_INTERVAL_MILLISECONDS;
 
 const MessageTextSchema = v.pipe(v.string(), v.parseJson(), SocketMessageSchema);
 
 interface LiveSocketOptions {
-  readonly createSocket: () => WebSocket;
+  readonly createSocket: () => Socket;
   readonly getHello: () => { token: string | null; clientId: string };
   readonly onMessage: (message: SocketMessage) => void;
   readonly onDisconnect: () => void;
@@ -16,7 +17,7 @@ interface LiveSocketOptions {
 /** A WebSocket that reconnects until `close` is called. */
 export class LiveSocket {
   private readonly options: LiveSocketOptions;
-  private socket?: WebSocket;
+  private socket?: Socket;
   /** The silence timeout while connected, and the reconnection delay otherwise. */
   private timer?: ReturnType<typeof setTimeout>;
   private failureCount = 0;

@@ -18,11 +18,14 @@ export interface Keychain {
   deleteToken(): Promise<void>;
 }
 
+/** The part of `WebSocket` that the sync layer uses. */
+export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
 /** The device facilities that the sync layer needs. It imports nothing from React Native, so Node can run it. */
 export interface SyncServices {
   readonly apiUrl: string;
   readonly fetch: (url: string, init: RequestInit) => Promise<Response>;
-  readonly createSocket: (url: string) => WebSocket;
+  readonly createSocket: (url: string) => Socket;
   readonly database: SqlDatabase;
   readonly keychain: Keychain;
   readonly deviceClock: Clock;

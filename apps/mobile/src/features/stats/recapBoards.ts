@@ -54,7 +54,7 @@ export function describeAllianceWeek({ events, participation, stormResults }: Al
 } {
   const { winCount, lossCount, winRatio } = stormResults;
   if (events.length === 0) return { title: t('stats.recap.noEvents'), detail: t('stats.recap.noRecordNote') };
-  const lines = [t('stats.recap.allianceParticipation', { percent: formatPercent(participation.ratio) })];
+  const lines: string[] = [t('stats.recap.allianceParticipation', { percent: formatPercent(participation.ratio) })];
   if (winRatio !== null) lines.push(t('stats.recap.stormResults', { winCount, lossCount }));
   return { title: t('stats.recap.eventsHeld', { count: events.length }), detail: lines.join('\n') };
 }
