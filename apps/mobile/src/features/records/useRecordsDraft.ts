@@ -3,6 +3,7 @@ import { getMetricValue, type MetricPeriod } from '@alliance/core/contributions/
 import { RecordMetricSchema } from '@alliance/core/contributions/tables';
 import type { PowerBasis } from '@alliance/core/members/power';
 import { setPower } from '@alliance/core/members/powerCommands';
+import { members } from '@alliance/core/members/tables';
 import { getWeekdayIndex, getWeekStart } from '@alliance/core/time/calendar';
 import groupBy from 'lodash/groupBy';
 import * as v from 'valibot';
@@ -38,7 +39,10 @@ export function useRecordsDraft(draftKey: string): RecordsDraft {
   });
 
   async function save(): Promise<boolean> {
-    const changes = draft.changes.map(({ cellKey, value }) => ({ ...parseCellKey(cellKey), value }));
+    // A member who was merged away has no row left to edit, and would get the other cells refused.
+    const changes = draft.changes
+      .map(({ cellKey, value }) => ({ ...parseCellKey(cellKey), value }))
+      .filter(({ memberId }) => alliance.view.get(members, { id: memberId }));
     for (const periodChanges of Object.values(groupBy(changes, ({ metric, date }) => `${metric}|${date}`))) {
       const entries = periodChanges.map(({ memberId, value }) => ({ memberId, value }));
       const [period] = periodChanges;
