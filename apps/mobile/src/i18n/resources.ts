@@ -3,6 +3,9 @@ import { authText } from '../features/auth/text.ts';
 import { briefingsText } from '../features/briefings/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { exercisesText } from '../features/exercises/text.ts';
+import { goalText } from '../features/goal/text.ts';
+import { hubText } from '../features/hub/text.ts';
+import { kudosText } from '../features/kudos/text.ts';
 import { membersText } from '../features/members/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
@@ -19,6 +22,7 @@ import { statsText } from '../features/stats/text.ts';
 import { signupsText } from '../features/signups/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { timeOffText } from '../features/timeOff/text.ts';
+import { trainText } from '../features/train/text.ts';
 import { commandText } from './commandText.ts';
 import { commonText, timeText, timeZonesText } from './commonText.ts';
 import { refusalText } from './refusalText.ts';
@@ -32,18 +36,21 @@ export const translation = {
   common: commonText,
   events: eventsText,
   exercises: exercisesText,
+  exports: exportsText,
+  goal: goalText,
+  hub: hubText,
+  imports: importsText,
+  kudos: kudosText,
   members: membersText,
   onboarding: onboardingText,
   plans: plansText,
   pro: proText,
-  exports: exportsText,
-  imports: importsText,
   records: recordsText,
   refusals: refusalText,
   results: resultsText,
+  roster: rosterText,
   scores: scoresText,
   settings: settingsText,
-  roster: rosterText,
   shell: shellText,
   signups: signupsText,
   stats: statsText,
@@ -51,5 +58,6 @@ export const translation = {
   time: timeText,
   timeOff: timeOffText,
   timeZones: timeZonesText,
+  train: trainText,
   validation: validationText,
 } as const;

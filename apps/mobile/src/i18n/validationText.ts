@@ -1,5 +1,6 @@
 /** Keyed by the message of a valibot rule. A message of the form `key:limit` also supplies `limit`. */
 export const validationText = {
+  aboveZero: 'Enter a number above 0.',
   amountAmbiguous: 'This could mean two numbers. Type it in full.',
   amountNotWhole: 'Use a whole number, or add K, M or G.',
   amountTooLarge: 'That’s more than 12 digits.',

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
-import { AmountSchema } from '../numbers/parseAmount.ts';
 import { defineCommand } from '../records/command.ts';
-import { GoalMetricSchema, goals } from './tables.ts';
+import { GoalMetricSchema, goals, GoalTargetSchema } from './tables.ts';
 
 export const setGoal = defineCommand({
   name: 'setGoal',
-  input: v.object({ metric: GoalMetricSchema, target: v.pipe(AmountSchema, v.minValue(1)) }),
+  input: v.object({ metric: GoalMetricSchema, target: GoalTargetSchema }),
   async execute({ records, actor }, goal) {
     records.put(goals, { memberId: actor.memberId, ...goal });
   },

@@ -1,9 +1,12 @@
 import * as v from 'valibot';
+import { AmountSchema } from '../numbers/parseAmount.ts';
 import { defineTable } from '../records/table.ts';
 import { ScoreCategorySchema } from '../scores/tables.ts';
 
 export const GoalMetricSchema = v.picklist([...ScoreCategorySchema.options, 'vs', 'donations']);
 export type GoalMetric = v.InferOutput<typeof GoalMetricSchema>;
+
+export const GoalTargetSchema = v.pipe(AmountSchema, v.minValue(1, 'aboveZero'));
 
 const GoalSchema = v.object({ memberId: v.string(), metric: GoalMetricSchema, target: v.number() });
 

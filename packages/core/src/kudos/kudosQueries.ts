@@ -16,6 +16,10 @@ export function listReceivedKudos(view: RecordView, memberId: string): Kudos[] {
   return orderBy(view.listBy(receivedKudos, 'memberId', memberId), ['week', 'reason', 'id'], ['desc', 'asc', 'asc']);
 }
 
+export function countReceivedKudos(view: RecordView, memberId: string, week: CalendarDate): number {
+  return view.listBy(receivedKudos, 'memberId', memberId).filter((kudos) => kudos.week === week).length;
+}
+
 /** Returns the members who received kudos in `week`, most first. It is empty until the week is completed. */
 export function getKudosBoard(view: RecordView, week: CalendarDate): KudosBoardEntry[] {
   const entries = view.listBy(kudosCounts, 'week', week).flatMap(({ memberId, count }) => {

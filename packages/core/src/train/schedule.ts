@@ -23,7 +23,7 @@ export function getTrainSettings(view: RecordView): TrainSettings {
   return view.get(trainSettings, {}) ?? createDefaultTrainSettings(allianceTimeZone);
 }
 
-export function getDepartureTime(date: CalendarDate, settings: TrainSettings): Timestamp {
+export function getDepartureTime(date: CalendarDate, settings: Omit<TrainSettings, 'reminderMinutes'>): Timestamp {
   return getZonedTimestamp(date, settings.departureTime, settings.timeZone);
 }
 

@@ -1,7 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import type { RecordView } from '../records/recordStore.ts';
-import type { CalendarDate } from '../time/calendar.ts';
+import { addDays, type CalendarDate } from '../time/calendar.ts';
+import { getZonedDateTime } from '../time/timeZone.ts';
 import { addMinutes, type Timestamp } from '../time/timestamp.ts';
 import { createTrainDay, getTrainSettings, getVipId, hasDeparted } from './schedule.ts';
 import { trainDays, type TrainDay, type TrainTally } from './tables.ts';
@@ -23,6 +24,17 @@ export interface TrainDuty extends TrainTurn {
 /** Returns the stored day, or an unassigned one. */
 export function getTrainDay(view: RecordView, date: CalendarDate): TrainDay {
   return view.get(trainDays, { date }) ?? createTrainDay(date, getTrainSettings(view));
+}
+
+/** Returns today's date in the time zone of the train. */
+export function getTrainDate(view: RecordView, currentTime: Timestamp): CalendarDate {
+  return getZonedDateTime(currentTime, getTrainSettings(view).timeZone).date;
+}
+
+/** Returns today's train until it departs, and then tomorrow's. */
+export function getNextTrainDay(view: RecordView, currentTime: Timestamp): TrainDay {
+  const today = getTrainDay(view, getTrainDate(view, currentTime));
+  return hasDeparted(today, currentTime) ? getTrainDay(view, addDays(today.date, 1)) : today;
 }
 
 /** Returns the stored days whose train has not departed, earliest first. */

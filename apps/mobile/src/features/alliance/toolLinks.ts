@@ -5,7 +5,10 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Heart from 'lucide-react-native/icons/heart';
 import Share from 'lucide-react-native/icons/share';
+import Target from 'lucide-react-native/icons/target';
+import TrainFront from 'lucide-react-native/icons/train-front';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Zap from 'lucide-react-native/icons/zap';
@@ -21,6 +24,9 @@ export interface ToolLink {
 
 /** The tiles that every member sees on the Alliance tab, in display order. */
 export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
+  { getLabel: () => t('train.title'), icon: TrainFront, color: 'train', href: '/train' },
+  { getLabel: () => t('kudos.title'), icon: Heart, color: 'kudos', href: '/kudos' },
+  { getLabel: () => t('goal.title'), icon: Target, color: 'accent', href: '/goal' },
   { getLabel: () => t('records.titles.power'), icon: Zap, color: 'accent', href: '/records/power' },
   { getLabel: () => t('records.titles.vs'), icon: Trophy, color: 'success', href: '/records/vs' },
   { getLabel: () => t('records.titles.donations'), icon: HandCoins, color: 'shield', href: '/records/donations' },

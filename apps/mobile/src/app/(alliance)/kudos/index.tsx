@@ -1,0 +1,1 @@
+export { KudosScreen as default } from '../../../features/kudos/KudosScreen.tsx';

@@ -1,0 +1,1 @@
+export { SendKudosScreen as default } from '../../../features/kudos/SendKudosScreen.tsx';
