@@ -21,7 +21,9 @@ test('an officer replaces a withdrawn starter in one tap', async ({ openPhone, d
 
   await expect(phone.getButton('Pim can’t make it')).toBeHidden();
   const listPlayingStarters = async (): Promise<unknown[]> =>
-    (await demo.records.listBy(rosterSlots, 'matchId', matchId)).filter((slot) => slot.role === 'starter' && !slot.hasWithdrawn);
+    (await demo.records.listBy(rosterSlots, 'matchId', matchId)).filter(
+      (slot) => slot.role === 'starter' && !slot.hasWithdrawn,
+    );
   await expect.poll(listPlayingStarters).toHaveLength(20);
 });
 

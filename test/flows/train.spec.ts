@@ -50,5 +50,7 @@ test('a departure set in another time zone is shown in the phone’s time', asyn
   await phone.getButton('Save').click();
 
   await expect(phone.getText('Departs daily at 00:30')).toBeVisible();
-  await expect.poll(() => demo.records.get(trainSettings, {})).toMatchObject({ departureTime: '21:30', timeZone: 'Etc/GMT+2' });
+  await expect
+    .poll(() => demo.records.get(trainSettings, {}))
+    .toMatchObject({ departureTime: '21:30', timeZone: 'Etc/GMT+2' });
 });

@@ -97,7 +97,8 @@ describe('anonymity', () => {
     server.clock.setTime(NEXT_WEEK_TIME);
     await releaseDueKudos(server.context);
     await vi.waitFor(() => {
-      for (const socket of [leaderSocket, bystanderSocket]) expect(JSON.stringify(socket.messages)).toContain('kudosCounts');
+      for (const socket of [leaderSocket, bystanderSocket])
+        expect(JSON.stringify(socket.messages)).toContain('kudosCounts');
     });
 
     const snapshots = await Promise.all(observers.map((observer) => observer.pull()));
@@ -137,7 +138,9 @@ describe('anonymity', () => {
     await bystander.execute(setGoal, { metric: 'total', target: 1 });
 
     const listNewVersions = (): number[] =>
-      socket.messages.flatMap((message) => (message.type === 'delta' && message.cursor.version > version ? [message.cursor.version] : []));
+      socket.messages.flatMap((message) =>
+        message.type === 'delta' && message.cursor.version > version ? [message.cursor.version] : [],
+      );
     await vi.waitFor(() => expect(listNewVersions()).not.toEqual([]));
     expect(listNewVersions()).toEqual([version + 1]);
   });

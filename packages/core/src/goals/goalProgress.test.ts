@@ -17,7 +17,15 @@ beforeEach(() => {
 });
 
 function addScore(value: number, fields: Partial<Score> = {}): void {
-  alliance.put(scores, { eventId: alliance.createId(), memberId, category: 'total', value, source: 'manual', week, ...fields });
+  alliance.put(scores, {
+    eventId: alliance.createId(),
+    memberId,
+    category: 'total',
+    value,
+    source: 'manual',
+    week,
+    ...fields,
+  });
 }
 
 function getProgress(metric: GoalMetric = 'total', progressWeek = week): GoalProgress {
@@ -77,5 +85,7 @@ test('tracks donations', () => {
 });
 
 test('refuses a target of zero', async () => {
-  await expect(alliance.execute(setGoal, { metric: 'total', target: 0 })).rejects.toMatchObject({ code: 'invalidInput' });
+  await expect(alliance.execute(setGoal, { metric: 'total', target: 0 })).rejects.toMatchObject({
+    code: 'invalidInput',
+  });
 });

@@ -53,7 +53,15 @@ test('ranks the earlier joiner first among members without a turn', () => {
 });
 
 test('rotates through the members when there are fewer than seven', () => {
-  expect(proposeWeek().map(({ pick }) => pick?.member.name)).toEqual(['Leader', 'Orla', 'Pim', 'Leader', 'Orla', 'Pim', 'Leader']);
+  expect(proposeWeek().map(({ pick }) => pick?.member.name)).toEqual([
+    'Leader',
+    'Orla',
+    'Pim',
+    'Leader',
+    'Orla',
+    'Pim',
+    'Leader',
+  ]);
 });
 
 test('skips a member on time off, names them, and picks them when they are back', () => {

@@ -56,7 +56,10 @@ describe('around a clock change in any zone', () => {
 
   test('consecutive trains are 23 to 25 hours apart, so each leaves once', async () => {
     const property = fc.property(departureArbitrary, ({ date, ...settings }) => {
-      const gap = getMillisecondsBetween(getDepartureTime(date, settings), getDepartureTime(addDays(date, 1), settings));
+      const gap = getMillisecondsBetween(
+        getDepartureTime(date, settings),
+        getDepartureTime(addDays(date, 1), settings),
+      );
 
       expect(Math.abs(gap / MILLISECONDS_PER_MINUTE - 24 * 60)).toBeLessThanOrEqual(60);
     });

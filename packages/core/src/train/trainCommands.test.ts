@@ -37,7 +37,12 @@ describe('the conductor', () => {
   test('is notified of a replacement', async () => {
     await alliance.execute(setTrainConductor, { date, memberId: tove.id });
 
-    expect(alliance.events.at(-1)).toEqual({ type: 'conductorAssigned', date, memberId: tove.id, replacedMemberId: rowan.id });
+    expect(alliance.events.at(-1)).toEqual({
+      type: 'conductorAssigned',
+      date,
+      memberId: tove.id,
+      replacedMemberId: rowan.id,
+    });
   });
 
   test('is not notified when a past day is corrected', async () => {
@@ -47,7 +52,11 @@ describe('the conductor', () => {
   });
 
   test('has a duty with a reminder at the set offset', async () => {
-    await alliance.execute(setTrainSettings, { departureTime: '20:00', timeZone: 'Europe/Berlin', reminderMinutes: 45 });
+    await alliance.execute(setTrainSettings, {
+      departureTime: '20:00',
+      timeZone: 'Europe/Berlin',
+      reminderMinutes: 45,
+    });
 
     expect(listTrainDuties(alliance.view, rowan.id, alliance.currentTime)).toMatchObject([
       { date, role: 'conductor', remindsAt: '2027-01-12T18:15:00.000Z' },
@@ -57,7 +66,9 @@ describe('the conductor', () => {
   test('must be an active member', async () => {
     const memberId = alliance.addMember({ status: 'left' }).id;
 
-    await expect(alliance.execute(setTrainConductor, { date, memberId })).rejects.toMatchObject({ code: 'memberInactive' });
+    await expect(alliance.execute(setTrainConductor, { date, memberId })).rejects.toMatchObject({
+      code: 'memberInactive',
+    });
   });
 
   test('gives up the VIP seat of that day', async () => {
@@ -69,11 +80,16 @@ describe('the conductor', () => {
   });
 
   test('cannot be assigned as VIP', async () => {
-    await expect(alliance.execute(setTrainVip, { date, memberId: rowan.id })).rejects.toMatchObject({ code: 'vipIsConductor' });
+    await expect(alliance.execute(setTrainVip, { date, memberId: rowan.id })).rejects.toMatchObject({
+      code: 'vipIsConductor',
+    });
   });
 
   test('stays when a proposal for that day is applied afterwards', async () => {
-    const picks = [{ date, memberId: tove.id }, { date: '2027-01-13', memberId: ulf.id }];
+    const picks = [
+      { date, memberId: tove.id },
+      { date: '2027-01-13', memberId: ulf.id },
+    ];
 
     await alliance.execute(applyTrainProposal, { picks });
 
@@ -173,7 +189,9 @@ describe('a member who leaves', () => {
     await alliance.execute(removeMember, { memberId: rowan.id });
 
     expect(listTrainDuties(alliance.view, rowan.id, alliance.currentTime)).toEqual([]);
-    expect(listPastTrainTurns(alliance.view, alliance.currentTime)).toMatchObject([{ date: '2027-01-10', memberId: rowan.id }]);
+    expect(listPastTrainTurns(alliance.view, alliance.currentTime)).toMatchObject([
+      { date: '2027-01-10', memberId: rowan.id },
+    ]);
   });
 
   test('drops out of the vote, and the runner-up wins', async () => {
@@ -196,9 +214,12 @@ describe('the settings', () => {
     expect(getTrainDay(alliance.view, date).departsAt).toBe('2027-01-12T00:30:00.000Z');
   });
 
-  test.each([{ departureTime: '24:00' }, { timeZone: 'Mars/Olympus' }, { reminderMinutes: -1 }])('refuse %o', async (fields) => {
-    const settings = { departureTime: '20:00', timeZone: 'UTC', reminderMinutes: 15, ...fields };
+  test.each([{ departureTime: '24:00' }, { timeZone: 'Mars/Olympus' }, { reminderMinutes: -1 }])(
+    'refuse %o',
+    async (fields) => {
+      const settings = { departureTime: '20:00', timeZone: 'UTC', reminderMinutes: 15, ...fields };
 
-    await expect(alliance.execute(setTrainSettings, settings)).rejects.toMatchObject({ code: 'invalidInput' });
-  });
+      await expect(alliance.execute(setTrainSettings, settings)).rejects.toMatchObject({ code: 'invalidInput' });
+    },
+  );
 });

@@ -29,7 +29,11 @@ import { HeroLink } from './HeroLink.tsx';
 export function FeaturedCard({ item }: { readonly item: FeaturedHubItem | undefined }): ReactElement {
   if (!item) return <ResetHero />;
   if (item.type === 'trainDuty') return <TrainHero day={item.day} role={item.role} />;
-  return item.type === 'rosterSlot' ? <RosterHero match={item.match} role={item.role} /> : <SignupHero match={item.match} />;
+  return item.type === 'rosterSlot' ? (
+    <RosterHero match={item.match} role={item.role} />
+  ) : (
+    <SignupHero match={item.match} />
+  );
 }
 
 interface MatchProps {
@@ -37,9 +41,17 @@ interface MatchProps {
 }
 
 function RosterHero({ match, role }: MatchProps & { readonly role: RosterRole }): ReactElement {
-  const chip = <Chip label={t(`storms.roles.${role}`)} icon={Check} color={role === 'starter' ? 'success' : 'shield'} />;
+  const chip = (
+    <Chip label={t(`storms.roles.${role}`)} icon={Check} color={role === 'starter' ? 'success' : 'shield'} />
+  );
   return (
-    <CountdownHero color={match.type} label={getMatchTitle(match)} chip={chip} startsAt={match.startsAt} href={`/matches/${match.id}`}>
+    <CountdownHero
+      color={match.type}
+      label={getMatchTitle(match)}
+      chip={chip}
+      startsAt={match.startsAt}
+      href={`/matches/${match.id}`}
+    >
       <PostLink match={match} />
     </CountdownHero>
   );
@@ -51,7 +63,14 @@ const PostLink = observer(function PostLink({ match }: MatchProps): ReactElement
   const assignment = getMemberAssignment(lineup, actor.memberId);
   const post = assignment?.posts[0];
   if (!post) {
-    return <HeroLink icon={Users} color={match.type} title={t('hub.storm.noPost')} href={`/matches/${match.id}?tab=roster`} />;
+    return (
+      <HeroLink
+        icon={Users}
+        color={match.type}
+        title={t('hub.storm.noPost')}
+        href={`/matches/${match.id}?tab=roster`}
+      />
+    );
   }
   const names = post.teammates.map(({ name }) => name).join(', ');
   const company = names === '' ? undefined : t('hub.withNames', { names });
@@ -60,7 +79,9 @@ const PostLink = observer(function PostLink({ match }: MatchProps): ReactElement
       icon={MapPin}
       color={match.type}
       title={getPostName(post.postId, lineup.labels)}
-      detail={assignment.coveredStarter ? t('hub.storm.postCovering', { name: assignment.coveredStarter.name }) : company}
+      detail={
+        assignment.coveredStarter ? t('hub.storm.postCovering', { name: assignment.coveredStarter.name }) : company
+      }
       href={`/matches/${match.id}?tab=map`}
     />
   );

@@ -33,7 +33,11 @@ export function HubItemSection({ title, items, showsCount }: HubItemSectionProps
           <HubItemRow key={`${item.type}/${item.key}`} item={item} />
         ))}
         {hiddenCount > 0 && (
-          <Button label={t('hub.showMore', { count: hiddenCount })} variant="link" onPress={() => setIsExpanded(true)} />
+          <Button
+            label={t('hub.showMore', { count: hiddenCount })}
+            variant="link"
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </RowGroup>
     </Section>

@@ -94,7 +94,11 @@ const GoalTile = observer(function GoalTile(): ReactElement {
   const goal = view.get(goals, { memberId: actor.memberId });
   const tile = { label: t('goal.title'), icon: Target, color: 'accent' } as const;
   if (!goal) return <Tile {...tile} href="/goal/edit" value={t('hub.goal.none')} detail={t('hub.goal.set')} />;
-  const { value, percent, isReached } = getGoalProgress(view, goal, getZonedWeek(clock.observeMinute(), profile.timeZone));
+  const { value, percent, isReached } = getGoalProgress(
+    view,
+    goal,
+    getZonedWeek(clock.observeMinute(), profile.timeZone),
+  );
   const target = formatTarget(goal.target);
   if (value === null) {
     return <Tile {...tile} href="/goal" value={t('common.noRecord')} detail={t('hub.goal.target', { target })} />;
@@ -112,5 +116,11 @@ const GoalTile = observer(function GoalTile(): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: MIN_TILE_WIDTH, justifyContent: 'center', paddingLeft: spacing.card, paddingRight: spacing.tiny },
+  tile: {
+    flexGrow: 1,
+    flexBasis: MIN_TILE_WIDTH,
+    justifyContent: 'center',
+    paddingLeft: spacing.card,
+    paddingRight: spacing.tiny,
+  },
 });

@@ -21,5 +21,9 @@ export interface HubRow {
   readonly href: Href;
   readonly isPending?: boolean;
   /** Settles the item without leaving the Hub. */
-  readonly action?: { readonly label: string; readonly accessibilityLabel: string; readonly run: () => Promise<unknown> };
+  readonly action?: {
+    readonly label: string;
+    readonly accessibilityLabel: string;
+    readonly run: () => Promise<unknown>;
+  };
 }

@@ -18,7 +18,11 @@ export function describeStormItem(item: StormHubItem, context: HubRowContext): H
   const { memberId } = alliance.actor;
   const match = getShortMatchTitle(item.match);
   const start = formatLocalDayAndTime(startsAt, currentTime);
-  const row = { icon: Swords, color: type, subtitle: formatEventTime(startsAt, currentTime, alliance.profile.resetTime) };
+  const row = {
+    icon: Swords,
+    color: type,
+    subtitle: formatEventTime(startsAt, currentTime, alliance.profile.resetTime),
+  };
   const getHref = (tab: string): HubRow['href'] => `/matches/${matchId}?tab=${tab}`;
 
   async function signUp(): Promise<void> {
@@ -32,7 +36,11 @@ export function describeStormItem(item: StormHubItem, context: HubRowContext): H
         title: match,
         subtitle: t('hub.storm.closes', { start, close: formatLocalDayAndTime(signupClosesAt, currentTime) }),
         href: getHref('signups'),
-        action: { label: t('hub.storm.available'), accessibilityLabel: t('hub.storm.availableFor', { match }), run: signUp },
+        action: {
+          label: t('hub.storm.available'),
+          accessibilityLabel: t('hub.storm.availableFor', { match }),
+          run: signUp,
+        },
       };
     case 'availableForMatch':
       return {
@@ -47,7 +55,13 @@ export function describeStormItem(item: StormHubItem, context: HubRowContext): H
     case 'draftMatch': {
       const accessibilityLabel = t('hub.storm.draft', { match });
       const run = (): Promise<boolean> => alliance.submit(openSignups, { matchId });
-      return { ...row, title: match, subtitle: t('hub.storm.draftDetail', { start }), href: getHref('signups'), action: { label: t('hub.storm.open'), accessibilityLabel, run } };
+      return {
+        ...row,
+        title: match,
+        subtitle: t('hub.storm.draftDetail', { start }),
+        href: getHref('signups'),
+        action: { label: t('hub.storm.open'), accessibilityLabel, run },
+      };
     }
     case 'unconfirmedRoster':
       return {

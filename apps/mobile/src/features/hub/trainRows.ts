@@ -16,7 +16,9 @@ export function describeTrainItem(item: TrainHubItem, { alliance, currentTime }:
     case 'trainDuty': {
       const partnerId = item.role === 'conductor' ? getVipId(day, currentTime) : day.conductorId;
       const subtitle =
-        partnerId === null ? time : t(`hub.train.partnerOf.${item.role}`, { time, name: getSeatName(alliance.view, partnerId) });
+        partnerId === null
+          ? time
+          : t(`hub.train.partnerOf.${item.role}`, { time, name: getSeatName(alliance.view, partnerId) });
       return { ...row, title: t(`hub.train.${item.role}`), subtitle };
     }
     case 'vipVote': {

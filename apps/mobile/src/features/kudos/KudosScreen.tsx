@@ -24,14 +24,21 @@ export const KudosScreen = observer(function KudosScreen(): ReactElement {
   const options = TABS.map((value) => ({ value, label: t(`kudos.tabs.${value}`) }));
   const header = (
     <>
-      <StackHeader title={t('kudos.title')} subtitle={count === undefined ? undefined : t('kudos.remaining', { count })} />
+      <StackHeader
+        title={t('kudos.title')}
+        subtitle={count === undefined ? undefined : t('kudos.remaining', { count })}
+      />
       <SegmentedControl label={t('kudos.title')} options={options} value={tab} onChange={setTab} />
     </>
   );
   return (
     <ScreenFrame header={header}>
       <Column fills>
-        {tab === 'received' ? <ReceivedKudos currentWeek={currentWeek} /> : <RecognitionBoard currentWeek={currentWeek} />}
+        {tab === 'received' ? (
+          <ReceivedKudos currentWeek={currentWeek} />
+        ) : (
+          <RecognitionBoard currentWeek={currentWeek} />
+        )}
       </Column>
       <Footer>
         <Button label={t('kudos.send.title')} icon={Heart} onPress={() => router.push('/kudos/send')} />

@@ -38,7 +38,8 @@ export const kudosText = {
       chat: 'Keeps chat friendly',
       organize: 'Keeps us organised',
     },
-    anonymous: 'Your name is never shown. Kudos arrive together every {{minutes}} minutes, so the moment you send it stays private.',
+    anonymous:
+      'Your name is never shown. Kudos arrive together every {{minutes}} minutes, so the moment you send it stays private.',
     submit: 'Send anonymously',
     sent: 'Your kudos is on its way',
     queued: 'Kudos will be sent when you’re back online',

@@ -34,7 +34,11 @@ export const TrainScreen = observer(function TrainScreen(): ReactElement {
       subtitle={t('train.departsDaily', { time: formatLocalTime(getNextTrainDay(view, currentTime).departsAt) })}
       action={
         isOfficer && (
-          <IconButton icon={Settings} label={t('train.settings.title')} onPress={() => router.push('/train/settings')} />
+          <IconButton
+            icon={Settings}
+            label={t('train.settings.title')}
+            onPress={() => router.push('/train/settings')}
+          />
         )
       }
     />

@@ -28,7 +28,12 @@ export const VipSeat = observer(function VipSeat({ day }: { readonly day: TrainD
     return (
       <>
         <RowGroup>
-          <ListRow title={t('train.vip.assign')} subtitle={t('train.vip.assignHint')} leading={icon} onPress={openPicker} />
+          <ListRow
+            title={t('train.vip.assign')}
+            subtitle={t('train.vip.assignHint')}
+            leading={icon}
+            onPress={openPicker}
+          />
         </RowGroup>
         {picker}
       </>

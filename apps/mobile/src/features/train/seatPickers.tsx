@@ -75,7 +75,9 @@ export const VipPicker = observer(function VipPicker({ day, onClose }: SeatPicke
     <MemberPicker
       title={t('train.vip.pickerTitle', { date: formatDate(day.date) })}
       members={alliance.activeMembers.filter(({ id }) => id !== day.conductorId)}
-      header={day.assignedVipId !== null && <ClearSeatRow title={t('train.vip.remove')} onPress={() => assignVip(null)} />}
+      header={
+        day.assignedVipId !== null && <ClearSeatRow title={t('train.vip.remove')} onPress={() => assignVip(null)} />
+      }
       onSelect={(member) => assignVip(member.id)}
       onClose={onClose}
     />
