@@ -7,7 +7,10 @@ import { arrangeSignups } from '../browser/arrangeSignups.ts';
 import { getDemoUser } from '../browser/Demo.ts';
 import { expect, test } from '../browser/fixtures.ts';
 
-test('25 sign-ups become a roster, a staffed map and a copied briefing in at most ten taps', async ({ server, openPhone }) => {
+test('25 sign-ups become a roster, a staffed map and a copied briefing in at most ten taps', async ({
+  server,
+  openPhone,
+}) => {
   const leader = await getDemoUser(server, 'freeLeader');
   const records = server.getRecords(leader.allianceId);
   const matchId = await arrangeSignups(leader);

@@ -45,8 +45,13 @@ test('Desert map of an officer', async ({ openPhone, demo }) => {
   await demo.leader.execute(setWithdrawal, { matchId, memberId: demo.leader.memberId, hasWithdrawn: true });
   await expect(phone.getText(/^Kestrel can’t make it/)).toBeVisible();
   await phone.getButton('Done').click();
-  await phone.setOffline(true);
+  const connectionLoss = Promise.withResolvers<void>();
+  await phone.page.route('**/commands/*', (route) => connectionLoss.promise.then(() => route.abort()));
   await phone.getButton('Remove Orla').click();
+  await expect(phone.getText('Saving')).toBeVisible();
+  await phone.capture('plans-saving');
+  connectionLoss.resolve();
+  await phone.setOffline(true);
   await expect(phone.getText('Pending')).toBeVisible();
   await scrollToTop(phone.getText(/^Kestrel can’t make it/));
   await phone.capture('plans-withdrawn-pending');

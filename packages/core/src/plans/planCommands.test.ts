@@ -111,7 +111,9 @@ describe('labels', () => {
   ] as const)('refuses a label %s', async (_description, buildingId, label) => {
     const { alliance, matchId } = await PlannedMatch.create('desert');
 
-    await expect(alliance.execute(setBuildingLabel, { matchId, buildingId, label })).rejects.toMatchObject({ code: 'invalidInput' });
+    await expect(alliance.execute(setBuildingLabel, { matchId, buildingId, label })).rejects.toMatchObject({
+      code: 'invalidInput',
+    });
   });
 });
 
@@ -138,7 +140,9 @@ describe('factions', () => {
   });
 
   test('refuses a faction in Desert Storm', async () => {
-    await expect(changeFaction(await PlannedMatch.create('desert'), 'rulebringers')).rejects.toMatchObject({ code: 'invalidInput' });
+    await expect(changeFaction(await PlannedMatch.create('desert'), 'rulebringers')).rejects.toMatchObject({
+      code: 'invalidInput',
+    });
   });
 
   test('refuses a strategy of the other faction', async () => {
@@ -156,7 +160,9 @@ describe('factions', () => {
     await changeFaction(planned, faction);
     await planned.applyStrategy('evenSpread');
 
-    await expect(planned.alliance.execute(setJudicator, { ...planned.getKey(3), isJudicator: true })).rejects.toMatchObject({ code });
+    await expect(
+      planned.alliance.execute(setJudicator, { ...planned.getKey(3), isJudicator: true }),
+    ).rejects.toMatchObject({ code });
   });
 });
 
@@ -188,7 +194,11 @@ describe('strategies', () => {
   test('keeps the pairings', async () => {
     const planned = await PlannedMatch.create('desert');
     const substituteId = planned.getId(7);
-    await planned.alliance.execute(pairSubstitute, { matchId: planned.matchId, substituteId, starterId: planned.getId(1) });
+    await planned.alliance.execute(pairSubstitute, {
+      matchId: planned.matchId,
+      substituteId,
+      starterId: planned.getId(1),
+    });
 
     await planned.applyStrategy('flanks');
 

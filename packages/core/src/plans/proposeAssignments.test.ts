@@ -42,7 +42,9 @@ describe.each(STRATEGY_IDS)('strategy %s', (strategyId) => {
 
   test('assigns each player of any roster exactly once', () =>
     checkProposals((assignments, players) => {
-      expect(assignments.map(({ memberId }) => memberId).sort()).toEqual(players.map(({ memberId }) => memberId).sort());
+      expect(assignments.map(({ memberId }) => memberId).sort()).toEqual(
+        players.map(({ memberId }) => memberId).sort(),
+      );
     }));
 
   test('gives each player an open post in every stage', () =>
@@ -57,7 +59,9 @@ describe.each(STRATEGY_IDS)('strategy %s', (strategyId) => {
     checkProposals((assignments) => {
       for (const stageIndex of stages.keys()) {
         for (const postId of listPostIds(stormType)) {
-          expect(filterAssignments(assignments, stageIndex, postId).length).toBeLessThanOrEqual(getPostCapacity(stormType, postId));
+          expect(filterAssignments(assignments, stageIndex, postId).length).toBeLessThanOrEqual(
+            getPostCapacity(stormType, postId),
+          );
         }
       }
     }));
@@ -91,7 +95,9 @@ test('balances power between buildings of equal priority', () => {
     sumBy(filterAssignments(assignments, 0, postId), ({ memberId }) => FULL_TEAM[Number(memberId)]?.power ?? 0);
 
   expect((['refinery1', 'refinery2'] as const).map(getPostPower)).toEqual([290, 290]);
-  expect((['hospital1', 'hospital2', 'hospital3', 'hospital4'] as const).map(getPostPower)).toEqual([170, 170, 170, 170]);
+  expect((['hospital1', 'hospital2', 'hospital3', 'hospital4'] as const).map(getPostPower)).toEqual([
+    170, 170, 170, 170,
+  ]);
 });
 
 test('sends the four strongest roaming and then to the Silo in the balanced strategy', () => {

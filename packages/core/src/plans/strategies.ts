@@ -109,7 +109,7 @@ export const STRATEGIES: Record<StrategyId, Strategy> = {
     faction: 'rulebringers',
     stages: [
       [createTier(5, 'tower', 'roaming'), createTier(3, ...DATA), createTier(1, ...WAREHOUSES)],
-      [createTier(4, 'roaming'), createTier(4, 'tower'), createTier(2, ...DATA, ...SERUM, ...DEFENSE)],
+      [createTier(4, 'tower', 'roaming'), createTier(2, ...DATA, ...SERUM, ...DEFENSE)],
       [
         createTier(4, 'lab'),
         createTier(4, 'tower'),
@@ -137,12 +137,7 @@ export const STRATEGIES: Record<StrategyId, Strategy> = {
     faction: 'dawnbreakers',
     stages: [
       WAREHOUSE_OPENING,
-      [
-        createTier(4, 'roaming'),
-        createTier(4, 'tower'),
-        createTier(2, ...SERUM, ...DEFENSE),
-        createTier(1, ...WAREHOUSES),
-      ],
+      [createTier(4, 'tower', 'roaming'), createTier(2, ...SERUM, ...DEFENSE), createTier(1, ...WAREHOUSES)],
       [
         [...createTier(5, 'lab'), ...createTier(3, 'roaming')],
         createTier(4, 'tower'),

@@ -19,12 +19,19 @@ test('splits between paragraphs before it splits between lines', () => {
 });
 
 test('keeps every part within the limit and loses only whitespace', async () => {
-  const texts = fc.string({ unit: fc.constantFrom('a', 'Мирон', '👩‍👩‍👧', ', ', '\n', '\n\n'), minLength: 120, maxLength: 400, size: 'max' });
+  const texts = fc.string({
+    unit: fc.constantFrom('a', 'Мирон', '👩‍👩‍👧', ', ', '\n', '\n\n'),
+    minLength: 120,
+    maxLength: 400,
+    size: 'max',
+  });
   const property = fc.property(texts, (text) => {
     const parts = splitIntoNumberedParts(text, 100);
 
     expect(Math.max(...parts.map(countCharacters))).toBeLessThanOrEqual(100);
-    expect(removeWhitespace(parts.map((part) => part.replace(/^\(\d+\/\d+\) /, '')).join(''))).toBe(removeWhitespace(text));
+    expect(removeWhitespace(parts.map((part) => part.replace(/^\(\d+\/\d+\) /, '')).join(''))).toBe(
+      removeWhitespace(text),
+    );
   });
   await fc.assert(property, { seed: 3 });
 });

@@ -1,6 +1,7 @@
 import type { Lineup } from '@alliance/core/plans/lineup';
 import { BATTLE_MAPS, type Building, type PostId } from '@alliance/core/plans/maps';
 import { listMovements, type Movement } from '@alliance/core/plans/movements';
+import { t } from 'i18next';
 import groupBy from 'lodash/groupBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { createElement, type ReactElement } from 'react';
@@ -59,6 +60,11 @@ export function PosterMap({ lineup }: { readonly lineup: Lineup }): ReactElement
         )}
       </View>
       {movements.some(({ postId }) => postId === 'roaming') && renderPost('roaming')}
+      {movements.some(({ stageIndex }) => stageIndex > 0) && (
+        <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.smallText}>
+          {t('plans.share.legend')}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -39,9 +39,12 @@ export function VacancyList({ review, labels, onChange }: VacancyListProps): Rea
           return (
             <ListRow
               key={assignment.memberId}
-              title={t('plans.reuse.succession', { name, successor: successor?.name ?? t('plans.reuse.nobody') })}
-              titleColor={successor ? undefined : 'danger'}
-              subtitle={`${t(`plans.reuse.reasons.${reason}`)} · ${formatRoute(assignment.postIds, labels)}`}
+              title={t('plans.reuse.absentee', { name, reason: t(`plans.reuse.reasons.${reason}`) })}
+              subtitle={t('plans.reuse.succession', {
+                name: successor?.name ?? t('plans.reuse.nobody'),
+                route: formatRoute(assignment.postIds, labels),
+              })}
+              subtitleColor={successor ? 'success' : 'danger'}
               leading={<Avatar name={name} />}
               onPress={hasNewcomers ? () => setEditedMemberId(assignment.memberId) : undefined}
             />

@@ -12,11 +12,7 @@ import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 export function ChipGroup({ children }: { readonly children: ReactNode }): ReactElement {
-  return (
-    <Row gap={0} wraps style={styles.group}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.group}>{children}</View>;
 }
 
 interface PlayerChipProps {
@@ -66,7 +62,7 @@ export function AddChip({ label, accessibilityLabel, onPress }: AddChipProps): R
 }
 
 const styles = StyleSheet.create({
-  group: { columnGap: spacing.small },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: { minHeight: 36, paddingRight: spacing.card, borderRadius: radii.pill },
   playerChip: { paddingLeft: spacing.tiny, backgroundColor: colors.surfaceRaised },
