@@ -66,7 +66,7 @@ export class PlannedMatch {
       basis: 'hero',
       slots: [...starterNumbers, ...substituteNumbers].map((number) => ({
         memberId: this.getId(number),
-        role: starterNumbers.includes(number) ? 'starter' : 'sub',
+        role: starterNumbers.includes(number) ? ('starter' as const) : ('sub' as const),
       })),
     });
   }

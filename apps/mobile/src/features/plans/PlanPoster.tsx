@@ -1,4 +1,5 @@
 import type { AllianceProfile } from '@alliance/core/alliance/tables';
+import { sortMembersByName } from '@alliance/core/members/memberQueries';
 import type { Lineup } from '@alliance/core/plans/lineup';
 import type { StormMatch } from '@alliance/core/storms/tables';
 import { getGameDay, getServerTime } from '@alliance/core/time/gameTime';
@@ -26,6 +27,7 @@ export function PlanPoster({ ref, match, lineup, profile }: PlanPosterProps): Re
   const { name, resetTime } = profile;
   const date = formatDate(getGameDay(match.startsAt, resetTime));
   const time = t('time.serverTime', { serverTime: getServerTime(match.startsAt, resetTime) });
+  const starters = sortMembersByName(lineup.starters.map(({ member }) => member));
   const judicators = lineup.starters.filter(({ isJudicator }) => isJudicator);
   return (
     <View ref={ref} collapsable={false} style={styles.poster}>
@@ -42,7 +44,7 @@ export function PlanPoster({ ref, match, lineup, profile }: PlanPosterProps): Re
       </Column>
       <PosterMap lineup={lineup} />
       <NameGrid title={t('plans.judicators.title')} names={judicators.map(({ member }) => member.name)} />
-      <NameGrid title={t('plans.share.starters')} names={lineup.starters.map(({ member }) => member.name)} />
+      <NameGrid title={t('plans.share.starters')} names={starters.map((starter) => starter.name)} />
       <NameGrid title={t('plans.substitutes.title')} names={listSubstituteNames(lineup)} />
     </View>
   );

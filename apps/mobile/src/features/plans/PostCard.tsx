@@ -60,7 +60,7 @@ export const PostCard = observer(function PostCard(props: PostCardProps): ReactE
     <Card style={{ gap: spacing.small }}>
       <Row>
         <Column gap={0} fills>
-          <Row wraps gap={0} style={{ columnGap: spacing.small }}>
+          <Row wraps style={{ rowGap: 0 }}>
             <Text role="heading" variant="heading">
               {getPostName(postId, lineup.labels)}
             </Text>

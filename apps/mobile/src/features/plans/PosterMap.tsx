@@ -14,6 +14,8 @@ import { getPostIcon } from './postIcons.ts';
 import { formatStageName, getShortPostName, joinStarterNames } from './postNames.ts';
 
 const COLUMNS = ['left', 'center', 'right'] as const;
+/** Desert's spawns are at the sides, and Canyon's at the top and bottom. */
+const SPAWN_CLEARANCES = { desert: { paddingHorizontal: 25 }, canyon: { paddingVertical: 26 } };
 
 function getRegion({ kind, x }: Building): (typeof COLUMNS)[number] | 'bottom' {
   if (kind === 'warehouse') return 'bottom';
@@ -35,7 +37,7 @@ export function PosterMap({ lineup }: { readonly lineup: Lineup }): ReactElement
   );
   return (
     <Column gap={spacing.small}>
-      <View style={styles.map}>
+      <View style={[styles.map, SPAWN_CLEARANCES[lineup.stormType]]}>
         <MapTerrain stormType={lineup.stormType} faction={lineup.faction} />
         <Row gap={6} align="stretch">
           {COLUMNS.map((column) => (
@@ -104,8 +106,7 @@ function PosterPost({ lineup: { stormType, labels }, postId, movements }: Poster
 const styles = StyleSheet.create({
   map: {
     gap: spacing.small,
-    paddingHorizontal: 10,
-    paddingVertical: 26,
+    padding: 10,
     borderRadius: radii.button,
     overflow: 'hidden',
   },

@@ -84,13 +84,12 @@ const SavedPlanRow = observer(function SavedPlanRow({ plan, matchId, faction }: 
           ? `${strategyName} · ${formatLocalDate(plan.savedAt)}`
           : t('plans.saved.needsFaction', { faction: t(`plans.faction.${plan.faction ?? 'unknown'}`) })
       }
-      leading={<IconTile icon={Bookmark} color={plan.stormType} />}
+      leading={<IconTile icon={Bookmark} color={isSuitable ? plan.stormType : 'textMuted'} />}
       trailing={<PendingChip isPending={alliance.view.isPending(savedPlans, plan)} />}
       action={
         <IconButton icon={Trash} label={t('plans.saved.deletePlan', { name })} onPress={() => void deletePlan()} />
       }
-      isDisabled={!isSuitable}
-      onPress={() => router.push(`/matches/${matchId}/saved-plans/${id}`)}
+      onPress={isSuitable ? () => router.push(`/matches/${matchId}/saved-plans/${id}`) : undefined}
     />
   );
 });

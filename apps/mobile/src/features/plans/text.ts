@@ -255,7 +255,7 @@ export const plansText = {
     emptyTitle: 'Nothing to share yet',
     emptyMessage: 'The map and roster can be shared once the match has starters.',
     starters: 'Starters',
-    legend: 'Move when your name appears under a time. Otherwise stay where you are.',
+    legend: 'A name under a time moves there then. Everyone else stays.',
   },
   outline: {
     heading: '{{storm}} {{team}}, {{weekday}} {{time}} ST',
