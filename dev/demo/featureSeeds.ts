@@ -5,6 +5,7 @@ import { seedExercises } from './seedExercises.ts';
 import { seedFallingActivity } from './seedFallingActivity.ts';
 import { seedGoals } from './seedGoals.ts';
 import { seedKudos } from './seedKudos.ts';
+import { seedMemberHistory } from './seedMemberHistory.ts';
 import { seedMembers } from './seedMembers.ts';
 import { seedShields } from './seedShields.ts';
 import { seedPlans } from './seedPlans.ts';
@@ -25,4 +26,6 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedTrain,
   seedKudos,
   seedGoals,
+  // After the others, which treat every member as active.
+  seedMemberHistory,
 ];

@@ -1,6 +1,7 @@
 export const allianceText = {
   tagAndServer: '[{{tag}}] · Server {{server}}',
   ownRank: 'You’re {{name}}, {{rank}}. Tap for your profile.',
+  tabs: { overview: 'Overview', members: 'Members' },
   tools: 'Tools',
   officerTools: 'For officers',
   figures: { members: 'Members', power: 'Total power', accounts: 'On the app' },

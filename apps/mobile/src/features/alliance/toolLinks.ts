@@ -11,6 +11,7 @@ import Target from 'lucide-react-native/icons/target';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ColorName } from '../../ui/theme.ts';
 
@@ -37,6 +38,7 @@ export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
 /** The tiles that only officers see. */
 export const OFFICER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('members.add.title'), icon: UserPlus, color: 'train', href: '/members/new' },
+  { getLabel: () => t('members.history.rosterTitle'), icon: UserSearch, color: 'canyon', href: '/roster-history' },
   { getLabel: () => t('imports.title'), icon: ClipboardPaste, color: 'shield', href: '/import' },
   { getLabel: () => t('exports.title'), icon: Share, color: 'canyon', href: '/export' },
 ];

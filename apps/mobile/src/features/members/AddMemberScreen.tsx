@@ -1,6 +1,5 @@
 import { addMember, restoreMember } from '@alliance/core/members/memberCommands';
-import { findMemberByName, MemberNameSchema } from '@alliance/core/members/names';
-import { RankSchema } from '@alliance/core/members/ranks';
+import { findMemberByName } from '@alliance/core/members/names';
 import { members, type Member } from '@alliance/core/members/tables';
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { t } from 'i18next';
@@ -8,7 +7,6 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import * as v from 'valibot';
 import { useServices } from '../../services.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -17,17 +15,16 @@ import { Screen } from '../../ui/Screen.tsx';
 import { FormTextField } from '../shared/FormTextField.tsx';
 import { useDiscardGuard } from '../shared/useDiscardGuard.ts';
 import { useAlliance } from '../shell/contexts.ts';
+import { MemberFormSchema, type MemberFormValues } from './memberFormSchema.ts';
 import { NAME_INPUT_PROPS } from './nameInputProps.ts';
 import { RankField } from './RankField.tsx';
-
-const NewMemberSchema = v.object({ name: MemberNameSchema, rank: RankSchema });
 
 /** Stays open after a save, because officers add several members in a row. */
 export const AddMemberScreen = observer(function AddMemberScreen(): ReactElement {
   const alliance = useAlliance();
   const { showToast } = useServices();
-  const { control, handleSubmit, reset } = useForm<v.InferInput<typeof NewMemberSchema>>({
-    resolver: valibotResolver(NewMemberSchema),
+  const { control, handleSubmit, reset } = useForm<MemberFormValues>({
+    resolver: valibotResolver(MemberFormSchema),
     defaultValues: { name: '', rank: 'R1' },
   });
   const { field: rankField } = useController({ control, name: 'rank' });
@@ -69,7 +66,7 @@ export const AddMemberScreen = observer(function AddMemberScreen(): ReactElement
           message={t('members.add.formerMatch', { name: formerMember.name })}
           action={
             <Button
-              label={t('members.add.bringBack')}
+              label={t('members.restore.action')}
               variant="secondary"
               isSmall
               onPress={() => restoreFormerMember(formerMember)}

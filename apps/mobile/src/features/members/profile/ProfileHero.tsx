@@ -6,15 +6,15 @@ import { t } from 'i18next';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Avatar } from '../../ui/Avatar.tsx';
-import { Chip } from '../../ui/Chip.tsx';
-import { HeroCard } from '../../ui/HeroCard.tsx';
-import { Column, Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
-import { PendingChip } from '../shared/PendingChip.tsx';
-import { useAlliance } from '../shell/contexts.ts';
-import type { MemberProps } from './MemberRoute.tsx';
+import { Avatar } from '../../../ui/Avatar.tsx';
+import { Chip } from '../../../ui/Chip.tsx';
+import { HeroCard } from '../../../ui/HeroCard.tsx';
+import { Column, Row } from '../../../ui/layout.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { PendingChip } from '../../shared/PendingChip.tsx';
+import { useAlliance } from '../../shell/contexts.ts';
+import type { MemberProps } from '../MemberRoute.tsx';
 
 export const ProfileHero = observer(function ProfileHero({ member }: MemberProps): ReactElement {
   const { view, actor } = useAlliance();

@@ -1,0 +1,1 @@
+export { RosterHistoryScreen as default } from '../../features/members/history/RosterHistoryScreen.tsx';
