@@ -19,8 +19,18 @@ const CHANGES = [
 ] as const;
 
 const NOTES = [
-  { name: 'Rowan', authorName: 'Orla', daysAgo: 4, text: 'Strong on defence and calls targets well. Candidate for R4 next season.' },
-  { name: 'Rowan', authorName: 'Kestrel', daysAgo: 20, text: 'Works late on Thursdays, so put him in the second Canyon slot.' },
+  {
+    name: 'Rowan',
+    authorName: 'Orla',
+    daysAgo: 4,
+    text: 'Strong on defence and calls targets well. Candidate for R4 next season.',
+  },
+  {
+    name: 'Rowan',
+    authorName: 'Kestrel',
+    daysAgo: 20,
+    text: 'Works late on Thursdays, so put him in the second Canyon slot.',
+  },
   { name: 'Paprika', authorName: 'Kestrel', daysAgo: 3, text: 'Quiet since December. Check in before the next Storm.' },
 ] as const;
 
@@ -41,7 +51,14 @@ export async function seedMemberHistory(demo: DemoContext): Promise<void> {
   for (const { name, field, previousValue, daysAgo } of CHANGES) {
     const member = getMemberByName(allMembers, name);
     const changedAt = getEarlierTime(demo, daysAgo);
-    records.put(memberChanges, { memberId: member.id, changedAt, date: changedAt.slice(0, 10), field, previousValue, newValue: member[field] });
+    records.put(memberChanges, {
+      memberId: member.id,
+      changedAt,
+      date: changedAt.slice(0, 10),
+      field,
+      previousValue,
+      newValue: member[field],
+    });
     if (field === 'name') records.put(members, { ...member, aliases: [previousValue] });
   }
   for (const { name, authorName, daysAgo, text } of NOTES) {
@@ -62,6 +79,10 @@ async function seedFormerMembers(demo: DemoContext): Promise<void> {
   for (const { name, daysAgo, totalPower } of FORMER_MEMBERS) {
     const member = createMember({ id: randomUUID(), name, rank: 'R2' }, joinedAt);
     records.put(members, { ...member, status: 'left', tenures: [{ joinedAt, leftAt: getEarlierTime(demo, daysAgo) }] });
-    await putPower(records, addWeeks(currentWeek, -Math.ceil(daysAgo / 7)), { memberId: member.id, basis: 'total', value: totalPower });
+    await putPower(records, addWeeks(currentWeek, -Math.ceil(daysAgo / 7)), {
+      memberId: member.id,
+      basis: 'total',
+      value: totalPower,
+    });
   }
 }

@@ -28,7 +28,13 @@ export interface MemberFilter {
   readonly activity: (typeof FILTER_VALUES.activity)[number];
 }
 
-export const DEFAULT_MEMBER_FILTER: MemberFilter = { status: 'active', rank: 'any', power: 'any', growth: 'any', activity: 'any' };
+export const DEFAULT_MEMBER_FILTER: MemberFilter = {
+  status: 'active',
+  rank: 'any',
+  power: 'any',
+  growth: 'any',
+  activity: 'any',
+};
 
 const MAX_READING_AGE_DAYS = 14;
 const MIN_HIGH_ACTIVITY_RATIO = 0.5;
@@ -71,14 +77,25 @@ export function filterMemberSummaries(
   return summaries.filter(({ member, growth, participation: { ratio } }) => {
     const { totalPower, hasAccount } = member;
     const isActive = member.status === 'active';
-    const statusMatches = { active: isActive, withAccount: hasAccount, withoutAccount: isActive && !hasAccount, former: !isActive };
+    const statusMatches = {
+      active: isActive,
+      withAccount: hasAccount,
+      withoutAccount: isActive && !hasAccount,
+      former: !isActive,
+    };
     const powerMatches = {
       any: true,
       aboveAverage: totalPower !== null && totalPower >= averagePower,
       belowAverage: totalPower !== null && totalPower < averagePower,
-      outdated: [member.totalPowerDate, member.heroPowerDate].every((date) => date === null || date < oldestReadingDate),
+      outdated: [member.totalPowerDate, member.heroPowerDate].every(
+        (date) => date === null || date < oldestReadingDate,
+      ),
     };
-    const growthMatches = { any: true, growing: growth !== null && growth > 0, notGrowing: growth !== null && growth <= 0 };
+    const growthMatches = {
+      any: true,
+      growing: growth !== null && growth > 0,
+      notGrowing: growth !== null && growth <= 0,
+    };
     const activityMatches = {
       any: true,
       high: ratio !== null && ratio >= MIN_HIGH_ACTIVITY_RATIO,
@@ -94,14 +111,21 @@ export function filterMemberSummaries(
   });
 }
 
-function getSortValue({ member, growth, participation }: MemberSummary, sort: Exclude<MemberSort, 'name'>): number | null {
+function getSortValue(
+  { member, growth, participation }: MemberSummary,
+  sort: Exclude<MemberSort, 'name'>,
+): number | null {
   if (sort === 'rank') return RANKS.indexOf(member.rank);
   if (sort === 'growth') return growth;
   return sort === 'activity' ? participation.ratio : member[sort];
 }
 
 /** Sorts `summaries`, which are in name order, highest first unless `isReversed`. No record goes last either way. */
-export function sortMemberSummaries(summaries: readonly MemberSummary[], sort: MemberSort, isReversed: boolean): MemberSummary[] {
+export function sortMemberSummaries(
+  summaries: readonly MemberSummary[],
+  sort: MemberSort,
+  isReversed: boolean,
+): MemberSummary[] {
   if (sort === 'name') return isReversed ? [...summaries].reverse() : [...summaries];
   return orderBy(
     summaries,

@@ -29,10 +29,20 @@ export function listRosterEvents(view: RecordView, members: readonly Member[], s
   const events = members.flatMap((member) => [
     ...view
       .listBy(memberChanges, 'memberId', member.id)
-      .map(({ changedAt, field, previousValue, newValue }) => ({ member, occurredAt: changedAt, type: field, previousValue, newValue })),
+      .map(({ changedAt, field, previousValue, newValue }) => ({
+        member,
+        occurredAt: changedAt,
+        type: field,
+        previousValue,
+        newValue,
+      })),
     ...listTenureEvents(member),
   ]);
-  return orderBy(events.filter(({ occurredAt }) => occurredAt >= startDate), 'occurredAt', 'desc');
+  return orderBy(
+    events.filter(({ occurredAt }) => occurredAt >= startDate),
+    'occurredAt',
+    'desc',
+  );
 }
 
 export interface PowerReading {
@@ -43,12 +53,18 @@ export interface PowerReading {
 }
 
 /** Returns the readings of `memberId` since `startDate`, latest first. */
-export function listPowerReadings(view: RecordView, memberId: string, basis: PowerBasis, startDate: CalendarDate): PowerReading[] {
+export function listPowerReadings(
+  view: RecordView,
+  memberId: string,
+  basis: PowerBasis,
+  startDate: CalendarDate,
+): PowerReading[] {
   const readings: PowerReading[] = [];
   for (const snapshot of sortBy(view.listBy(powerSnapshots, 'memberId', memberId), 'date')) {
     const value = getPower(snapshot, basis);
     const previousReading = readings.at(-1);
-    if (value !== null) readings.push({ date: snapshot.date, value, change: previousReading ? value - previousReading.value : null });
+    if (value !== null)
+      readings.push({ date: snapshot.date, value, change: previousReading ? value - previousReading.value : null });
   }
   return readings.filter(({ date }) => date >= startDate).reverse();
 }

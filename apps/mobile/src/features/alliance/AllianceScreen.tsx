@@ -29,7 +29,11 @@ export const AllianceScreen = observer(function AllianceScreen(): ReactElement {
       {isOfficer && tab === 'members' && (
         <IconButton icon={UserPlus} label={t('members.add.title')} onPress={() => router.push('/members/new')} />
       )}
-      <IconButton icon={Settings} label={t('alliance.settings.title')} onPress={() => router.push('/alliance-settings')} />
+      <IconButton
+        icon={Settings}
+        label={t('alliance.settings.title')}
+        onPress={() => router.push('/alliance-settings')}
+      />
     </>
   );
   const header = (

@@ -23,7 +23,10 @@ const AliasFormSchema = v.object({ alias: MemberNameSchema });
 export function AliasesScreen({ member }: MemberProps): ReactElement {
   const alliance = useAlliance();
   const { confirm } = useDialogs();
-  const { control, handleSubmit, reset, formState } = useForm({ resolver: valibotResolver(AliasFormSchema), defaultValues: { alias: '' } });
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: valibotResolver(AliasFormSchema),
+    defaultValues: { alias: '' },
+  });
   useDiscardGuard(formState.isDirty);
   const saveAlias = handleSubmit(async ({ alias }) => {
     if (await alliance.submit(addAlias, { memberId: member.id, alias })) reset();
@@ -48,7 +51,13 @@ export function AliasesScreen({ member }: MemberProps): ReactElement {
           <ListRow
             key={alias}
             title={alias}
-            action={<IconButton icon={X} label={t('members.names.remove', { name: alias })} onPress={() => void confirmRemoval(alias)} />}
+            action={
+              <IconButton
+                icon={X}
+                label={t('members.names.remove', { name: alias })}
+                onPress={() => void confirmRemoval(alias)}
+              />
+            }
           />
         ))}
       </RowGroup>

@@ -65,7 +65,9 @@ export const EditMemberScreen = observer(function EditMemberScreen({ member }: M
 
   return (
     <Screen
-      header={<StackHeader title={isReturn ? t('members.restore.action') : t('members.edit.title')} subtitle={member.name} />}
+      header={
+        <StackHeader title={isReturn ? t('members.restore.action') : t('members.edit.title')} subtitle={member.name} />
+      }
       footer={<Button label={isReturn ? t('members.restore.action') : t('common.save')} onPress={saveMember} />}
     >
       <FormTextField
@@ -77,7 +79,13 @@ export const EditMemberScreen = observer(function EditMemberScreen({ member }: M
         returnKeyType="done"
         onSubmitEditing={() => void saveMember()}
       />
-      {!isReturn && <RankField value={rankField.value} onChange={rankField.onChange} lockReason={getRankLockReason(alliance, member)} />}
+      {!isReturn && (
+        <RankField
+          value={rankField.value}
+          onChange={rankField.onChange}
+          lockReason={getRankLockReason(alliance, member)}
+        />
+      )}
     </Screen>
   );
 });

@@ -17,17 +17,28 @@ const NoteFormSchema = v.object({ text: NoteTextSchema });
 
 export function NoteScreen({ member }: MemberProps): ReactElement {
   const alliance = useAlliance();
-  const { control, handleSubmit, formState } = useForm({ resolver: valibotResolver(NoteFormSchema), defaultValues: { text: '' } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(NoteFormSchema),
+    defaultValues: { text: '' },
+  });
   const leaveScreen = useDiscardGuard(formState.isDirty);
   const saveNote = handleSubmit(async ({ text }) => {
-    if (await alliance.submit(addMemberNote, { noteId: alliance.createId(), memberId: member.id, text })) leaveScreen(goBack);
+    if (await alliance.submit(addMemberNote, { noteId: alliance.createId(), memberId: member.id, text }))
+      leaveScreen(goBack);
   });
   return (
     <Screen
       header={<StackHeader title={t('members.notes.add')} subtitle={member.name} />}
       footer={<Button label={t('common.save')} onPress={saveNote} />}
     >
-      <FormTextField control={control} name="text" label={t('members.notes.label')} hint={t('members.notes.hint')} multiline autoFocus />
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('members.notes.label')}
+        hint={t('members.notes.hint')}
+        multiline
+        autoFocus
+      />
     </Screen>
   );
 }

@@ -1,5 +1,10 @@
 import { POWER_BASES, type PowerBasis } from '@alliance/core/members/power';
-import { listPowerReadings, listRosterEvents, type PowerReading, type RosterEvent } from '@alliance/core/members/rosterHistory';
+import {
+  listPowerReadings,
+  listRosterEvents,
+  type PowerReading,
+  type RosterEvent,
+} from '@alliance/core/members/rosterHistory';
 import { getMemberSeries } from '@alliance/core/stats/weeklyValues';
 import type { Timestamp } from '@alliance/core/time/timestamp';
 import { t } from 'i18next';
@@ -49,7 +54,12 @@ const MemberHistory = observer(function MemberHistory({ member }: MemberProps): 
         value={basis}
         onChange={setBasis}
       />
-      <MetricChart key={`${metric}-${startDate}`} metric={metric} weeks={weeks} values={getMemberSeries(context, member, metric, weeks)} />
+      <MetricChart
+        key={`${metric}-${startDate}`}
+        metric={metric}
+        weeks={weeks}
+        values={getMemberSeries(context, member, metric, weeks)}
+      />
     </>
   );
   return (
@@ -58,7 +68,11 @@ const MemberHistory = observer(function MemberHistory({ member }: MemberProps): 
         header={chart}
         sections={[
           { key: 'changes', title: t('members.history.changes'), items: listRosterEvents(view, [member], startDate) },
-          { key: 'readings', title: t('members.history.readings'), items: listPowerReadings(view, member.id, basis, startDate) },
+          {
+            key: 'readings',
+            title: t('members.history.readings'),
+            items: listPowerReadings(view, member.id, basis, startDate),
+          },
         ]}
         getKey={(item) => ('type' in item ? getRosterEventKey(item) : item.date)}
         renderItem={(item) =>
@@ -78,7 +92,13 @@ const MemberHistory = observer(function MemberHistory({ member }: MemberProps): 
   );
 });
 
-function ReadingRow({ reading, currentTime }: { readonly reading: PowerReading; readonly currentTime: Timestamp }): ReactElement {
+function ReadingRow({
+  reading,
+  currentTime,
+}: {
+  readonly reading: PowerReading;
+  readonly currentTime: Timestamp;
+}): ReactElement {
   const { date, value, change } = reading;
   return (
     <ListRow

@@ -50,7 +50,9 @@ const RosterHistory = observer(function RosterHistory(): ReactElement {
   const [kind, setKind] = useState<Kind>('all');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const allMembers = sortMembersByName(view.list(members));
-  const events = listRosterEvents(view, allMembers, startDate).filter((event) => kind === 'all' || getKind(event) === kind);
+  const events = listRosterEvents(view, allMembers, startDate).filter(
+    (event) => kind === 'all' || getKind(event) === kind,
+  );
   const eventsByDay = groupBy(events, (event) => formatLocalDay(event.occurredAt, clock.observeMinute()));
   const header = (
     <>
@@ -80,7 +82,14 @@ const RosterHistory = observer(function RosterHistory(): ReactElement {
               onPress={() => openMemberHistory(event.member)}
             />
           )}
-          empty={<EmptyState icon={UserSearch} color="canyon" title={t('members.history.emptyTitle')} message={t('members.history.emptyMessage')} />}
+          empty={
+            <EmptyState
+              icon={UserSearch}
+              color="canyon"
+              title={t('members.history.emptyTitle')}
+              message={t('members.history.emptyMessage')}
+            />
+          }
           footer={footer}
         />
       </WeeksGate>

@@ -27,7 +27,7 @@ export function getRosterEventStyle({ type, previousValue = '', newValue = '' }:
   return isDemotion ? { icon: ChevronsDown, color: 'textSecondary' } : STYLES_BY_TYPE[type];
 }
 
-export function describeRosterEvent({ type, previousValue, newValue }: RosterEvent): string {
+export function describeRosterEvent({ type, previousValue = '', newValue = '' }: RosterEvent): string {
   return t(`members.history.events.${type}`, { previousValue, newValue });
 }
 

@@ -27,7 +27,9 @@ export function useHistoryWeeks(): HistoryWeeks {
   const startDate = weeks[0] ?? currentWeek;
   const footer = (
     <>
-      <Footnote>{t('members.history.since', { date: `${formatDayAndMonth(startDate)} ${startDate.slice(0, 4)}` })}</Footnote>
+      <Footnote>
+        {t('members.history.since', { date: `${formatDayAndMonth(startDate)} ${startDate.slice(0, 4)}` })}
+      </Footnote>
       <Button
         label={t('members.history.earlier')}
         variant="secondary"

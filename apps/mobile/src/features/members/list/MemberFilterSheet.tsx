@@ -41,7 +41,10 @@ export function MemberFilterSheet({ settings, matchCount, onChange, onClose }: M
   const { sort, isReversed, filter } = settings;
   const isByName = sort === 'name';
 
-  function renderFilter<TName extends keyof MemberFilter>(name: TName, values: readonly MemberFilter[TName][]): ReactElement {
+  function renderFilter<TName extends keyof MemberFilter>(
+    name: TName,
+    values: readonly MemberFilter[TName][],
+  ): ReactElement {
     const filterName: keyof MemberFilter = name;
     const label = t(`members.list.filterLabels.${filterName}`);
     const Choices = name === 'rank' ? SegmentedControl : ChoiceChips;

@@ -31,7 +31,9 @@ import { MemberListRow } from './MemberListRow.tsx';
 const FILTER_NAMES = ['status', 'rank', 'power', 'growth', 'activity'] as const;
 
 function listFilterLabels(filter: MemberFilter): string[] {
-  return FILTER_NAMES.filter((name) => filter[name] !== DEFAULT_MEMBER_FILTER[name]).map((name) => getFilterLabel(filter[name]));
+  return FILTER_NAMES.filter((name) => filter[name] !== DEFAULT_MEMBER_FILTER[name]).map((name) =>
+    getFilterLabel(filter[name]),
+  );
 }
 
 function createSections(summaries: readonly MemberSummary[], sort: MemberSort): ListSection<MemberSummary>[] {
@@ -53,11 +55,19 @@ export const MemberList = observer(function MemberList(): ReactElement {
   const context = useStatsContext();
   const [query, setQuery] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [settings, setSettings] = useState<ListSettings>({ sort: 'rank', isReversed: false, filter: DEFAULT_MEMBER_FILTER });
+  const [settings, setSettings] = useState<ListSettings>({
+    sort: 'rank',
+    isReversed: false,
+    filter: DEFAULT_MEMBER_FILTER,
+  });
   // A computed value, so that a keystroke in the search field does not read four weeks of scores again.
   const [summaries] = useState(() =>
     computed(() =>
-      listMemberSummaries({ view: alliance.view, profile: alliance.profile, currentTime: alliance.clock.observeMinute() }),
+      listMemberSummaries({
+        view: alliance.view,
+        profile: alliance.profile,
+        currentTime: alliance.clock.observeMinute(),
+      }),
     ),
   );
   const { sort, isReversed, filter } = settings;
@@ -66,15 +76,29 @@ export const MemberList = observer(function MemberList(): ReactElement {
 
   function listMatches(memberFilter: MemberFilter): MemberSummary[] {
     const candidates = filterMemberSummaries(context, summaries.get(), memberFilter);
-    const matchingMembers = new Set(searchMembers(candidates.map(({ member }) => member), query));
-    return sortMemberSummaries(candidates.filter(({ member }) => matchingMembers.has(member)), sort, isReversed);
+    const matchingMembers = new Set(
+      searchMembers(
+        candidates.map(({ member }) => member),
+        query,
+      ),
+    );
+    return sortMemberSummaries(
+      candidates.filter(({ member }) => matchingMembers.has(member)),
+      sort,
+      isReversed,
+    );
   }
   // A search also finds former members, under the active ones.
   const formerMatches = query !== '' && filter.status === 'active' ? listMatches({ ...filter, status: 'former' }) : [];
   const matches = [...listMatches(filter), ...formerMatches];
 
   const noFilterMatches = (
-    <EmptyState icon={ListFilter} color="textSecondary" title={t('members.list.emptyTitle')} message={t('members.list.emptyMessage')} />
+    <EmptyState
+      icon={ListFilter}
+      color="textSecondary"
+      title={t('members.list.emptyTitle')}
+      message={t('members.list.emptyMessage')}
+    />
   );
   return (
     <>
@@ -110,7 +134,12 @@ export const MemberList = observer(function MemberList(): ReactElement {
         empty={query === '' ? noFilterMatches : <NoSearchResults query={query} />}
       />
       {isSheetOpen && (
-        <MemberFilterSheet settings={settings} matchCount={matches.length} onChange={setSettings} onClose={() => setIsSheetOpen(false)} />
+        <MemberFilterSheet
+          settings={settings}
+          matchCount={matches.length}
+          onChange={setSettings}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

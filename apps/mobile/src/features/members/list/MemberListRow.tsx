@@ -27,7 +27,11 @@ function formatSortValue({ member, growth, participation }: MemberSummary, sort:
   return power === null ? null : formatCompactAmount(power);
 }
 
-export const MemberListRow = observer(function MemberListRow({ summary, sort, query }: MemberListRowProps): ReactElement {
+export const MemberListRow = observer(function MemberListRow({
+  summary,
+  sort,
+  query,
+}: MemberListRowProps): ReactElement {
   const { view, actor, clock } = useAlliance();
   const { member, participation } = summary;
   const value = formatSortValue(summary, sort);

@@ -35,7 +35,12 @@ function ConflictRow({ conflict }: { readonly conflict: MergeConflict }): ReactE
       title={t(`members.merge.subjects.${conflict.subject}`)}
       subtitle={formatPeriod(conflict)}
       trailing={
-        <Column gap={0} align="flex-end" accessible aria-label={t('members.merge.conflictLabel', { keptValue, discardedValue })}>
+        <Column
+          gap={0}
+          align="flex-end"
+          accessible
+          aria-label={t('members.merge.conflictLabel', { keptValue, discardedValue })}
+        >
           <Text variant="number">{keptValue}</Text>
           <Text variant="caption" color="textMuted" style={{ textDecorationLine: 'line-through' }}>
             {discardedValue}
@@ -54,15 +59,24 @@ export function ConflictList({ conflicts }: { readonly conflicts: readonly Merge
         <ConflictRow key={index} conflict={conflict} />
       ))}
       {shownCount < conflicts.length && (
-        <Button label={t('members.merge.showMore')} variant="link" isSmall onPress={() => setShownCount(shownCount * 4)} />
+        <Button
+          label={t('members.merge.showMore')}
+          variant="link"
+          isSmall
+          onPress={() => setShownCount(shownCount * 4)}
+        />
       )}
     </RowGroup>
   );
 }
 
 /** Only officers receive `memberMerges`, so this is empty for everyone else. */
-export const DiscardedValuesSection = observer(function DiscardedValuesSection({ member }: MemberProps): ReactElement | null {
-  const conflicts = useAlliance().view.listBy(memberMerges, 'memberId', member.id).flatMap((merge) => merge.conflicts);
+export const DiscardedValuesSection = observer(function DiscardedValuesSection({
+  member,
+}: MemberProps): ReactElement | null {
+  const conflicts = useAlliance()
+    .view.listBy(memberMerges, 'memberId', member.id)
+    .flatMap((merge) => merge.conflicts);
   if (conflicts.length === 0) return null;
   return (
     <Section title={t('members.merge.discarded')} trailing={conflicts.length}>

@@ -37,8 +37,15 @@ export const MergeScreen = observer(function MergeScreen({ member }: MemberProps
       {duplicate ? (
         <MergeReview member={member} duplicate={duplicate} onChangeDuplicate={openPicker} />
       ) : (
-        <Screen header={<StackHeader title={t('members.merge.title')} />} footer={<Button label={t('members.merge.choose')} onPress={openPicker} />}>
-          <EmptyState icon={Merge} title={t('members.merge.chooseTitle')} message={t('members.merge.chooseMessage', { name: member.name })} />
+        <Screen
+          header={<StackHeader title={t('members.merge.title')} />}
+          footer={<Button label={t('members.merge.choose')} onPress={openPicker} />}
+        >
+          <EmptyState
+            icon={Merge}
+            title={t('members.merge.chooseTitle')}
+            message={t('members.merge.chooseMessage', { name: member.name })}
+          />
         </Screen>
       )}
       {isPickerOpen && (
@@ -59,7 +66,11 @@ interface MergeReviewProps extends MemberProps {
   readonly onChangeDuplicate: () => void;
 }
 
-const MergeReview = observer(function MergeReview({ member, duplicate, onChangeDuplicate }: MergeReviewProps): ReactElement {
+const MergeReview = observer(function MergeReview({
+  member,
+  duplicate,
+  onChangeDuplicate,
+}: MergeReviewProps): ReactElement {
   const alliance = useAlliance();
   const { showToast } = useServices();
   const { confirm } = useDialogs();
@@ -107,7 +118,9 @@ const MergeReview = observer(function MergeReview({ member, duplicate, onChangeD
       {preview && <MergePreviewCards preview={preview} />}
       {refusal && (
         <>
-          <ErrorBanner message={refusal.code === 'leaderOnly' ? t('members.merge.leaderOnly') : getRefusalMessage(refusal)} />
+          <ErrorBanner
+            message={refusal.code === 'leaderOnly' ? t('members.merge.leaderOnly') : getRefusalMessage(refusal)}
+          />
           <Button label={t('common.retry')} variant="secondary" onPress={retry} />
         </>
       )}

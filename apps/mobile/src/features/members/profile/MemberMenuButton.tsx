@@ -59,7 +59,12 @@ export function MemberMenuButton({ member }: MemberProps): ReactElement {
           icon: Unlink,
           onPress: confirmUnlink,
         },
-      isOtherActiveMember && { label: t('members.remove.action'), icon: UserMinus, isDestructive: true, onPress: confirmRemoval },
+      isOtherActiveMember && {
+        label: t('members.remove.action'),
+        icon: UserMinus,
+        isDestructive: true,
+        onPress: confirmRemoval,
+      },
     ];
     showMenu({ title: name, items: items.map((item) => item && applyRestrictions(item)) });
   }

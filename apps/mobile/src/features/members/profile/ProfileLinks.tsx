@@ -1,6 +1,8 @@
 import { hasPro } from '@alliance/core/alliance/profile';
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Plane from 'lucide-react-native/icons/plane';
 import Tags from 'lucide-react-native/icons/tags';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { observer } from 'mobx-react-lite';
@@ -13,12 +15,30 @@ import { Section } from '../../../ui/Section.tsx';
 import { useAlliance } from '../../shell/contexts.ts';
 import type { MemberProps } from '../MemberRoute.tsx';
 
-export const ProfileLinks = observer(function ProfileLinks({ member, canEdit }: MemberProps & { readonly canEdit: boolean }): ReactElement {
+export const ProfileLinks = observer(function ProfileLinks({
+  member,
+  canEdit,
+}: MemberProps & { readonly canEdit: boolean }): ReactElement {
   const { profile, clock } = useAlliance();
   const path = `/members/${member.id}`;
+  const canPlan = canEdit && member.status === 'active';
   return (
     <Section title={t('members.links.title')}>
       <RowGroup>
+        {canPlan && (
+          <ListRow
+            title={t('members.links.availability')}
+            leading={<IconTile icon={CalendarCheck} color="desert" />}
+            onPress={() => router.push(`${path}/availability`)}
+          />
+        )}
+        {canPlan && (
+          <ListRow
+            title={t('members.links.timeOff')}
+            leading={<IconTile icon={Plane} color="train" />}
+            onPress={() => router.push(`${path}/time-off`)}
+          />
+        )}
         {(canEdit || member.aliases.length > 0) && (
           <ListRow
             title={t('members.links.names')}

@@ -26,7 +26,9 @@ export const ProfileScreen = observer(function ProfileScreen({ member }: MemberP
   const weeks = listWeeks(getCurrentWeek(useStatsContext()), CHART_WEEK_COUNT);
   const canEdit = isOfficer || member.id === actor.memberId;
   return (
-    <Screen header={<StackHeader title={t('members.profile')} action={isOfficer && <MemberMenuButton member={member} />} />}>
+    <Screen
+      header={<StackHeader title={t('members.profile')} action={isOfficer && <MemberMenuButton member={member} />} />}
+    >
       <ProfileHero member={member} />
       {canEdit && <EditButtons member={member} />}
       <WeeksGate weeks={weeks}>
@@ -44,7 +46,8 @@ export const ProfileScreen = observer(function ProfileScreen({ member }: MemberP
 
 function EditButtons({ member }: MemberProps): ReactElement {
   const openEditor = (): void => router.push(`/members/${member.id}/edit`);
-  if (member.status === 'left') return <Button label={t('members.restore.action')} icon={RotateCcw} onPress={openEditor} />;
+  if (member.status === 'left')
+    return <Button label={t('members.restore.action')} icon={RotateCcw} onPress={openEditor} />;
   return (
     <Row>
       <Button

@@ -1,4 +1,4 @@
-import { getRecentReliability, getReliability, listStarterAttendance } from '@alliance/core/attendance/attendanceQueries';
+import { getReliability, listRecentStarts, listStarterAttendance } from '@alliance/core/attendance/attendanceQueries';
 import { listMemberSummaries } from '@alliance/core/members/memberList';
 import { listHeldEvents } from '@alliance/core/stats/heldEvents';
 import { isCountedFor } from '@alliance/core/stats/participation';
@@ -13,7 +13,13 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
-import { formatDate, formatDayAndMonth, formatLocalDate, formatLocalDay, getLocalDate } from '../../../i18n/formatTime.ts';
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatLocalDate,
+  formatLocalDay,
+  getLocalDate,
+} from '../../../i18n/formatTime.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Card, RowGroup } from '../../../ui/Card.tsx';
 import { Figures } from '../../../ui/Figures.tsx';
@@ -48,7 +54,7 @@ export const ProfileFigures = observer(function ProfileFigures({ member }: Membe
   const context = useStatsContext();
   const summary = listMemberSummaries(context).find((candidate) => candidate.member.id === member.id);
   const growth = summary?.growth ?? null;
-  const reliability = getRecentReliability(context.view, member.id, context.currentTime);
+  const reliability = getReliability(listRecentStarts(context.view, member.id, context.currentTime));
   return (
     <Column gap={spacing.small}>
       <Figures
@@ -89,7 +95,11 @@ export const ScoresSection = observer(function ScoresSection({
             <ListRow
               key={event.id}
               title={t(`stats.metrics.${event.kind}`)}
-              subtitle={match ? formatLocalDate(match.startsAt) : formatDate(getGameDay(event.startsAt, context.profile.resetTime))}
+              subtitle={
+                match
+                  ? formatLocalDate(match.startsAt)
+                  : formatDate(getGameDay(event.startsAt, context.profile.resetTime))
+              }
               leading={<IconTile {...METRIC_STYLES[event.kind]} />}
               trailing={<RecordedAmount value={score?.value ?? null} />}
               onPress={() => openEvent(event, match)}
@@ -97,7 +107,12 @@ export const ScoresSection = observer(function ScoresSection({
           );
         })}
         {shownEvents.length < events.length && (
-          <Button label={t('members.scores.showAll', { count: events.length })} variant="link" isSmall onPress={() => setIsExpanded(true)} />
+          <Button
+            label={t('members.scores.showAll', { count: events.length })}
+            variant="link"
+            isSmall
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </RowGroup>
     </Section>
@@ -108,7 +123,10 @@ export const AttendanceSection = observer(function AttendanceSection({ member }:
   const starts = listStarterAttendance(useStatsContext().view, member.id).slice(-SHOWN_START_COUNT);
   if (starts.length === 0) return null;
   return (
-    <Section title={t('members.attendance.title')} trailing={t('members.attendance.played', { ...getReliability(starts) })}>
+    <Section
+      title={t('members.attendance.title')}
+      trailing={t('members.attendance.played', { ...getReliability(starts) })}
+    >
       <Card style={{ paddingHorizontal: spacing.small }}>
         <Row gap={0} align="flex-start">
           {starts.map(({ match, status }) => (

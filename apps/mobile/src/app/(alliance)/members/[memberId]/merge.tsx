@@ -4,5 +4,9 @@ import { MergeScreen } from '../../../../features/members/merge/MergeScreen.tsx'
 import { OfficersOnly } from '../../../../features/shared/OfficersOnly.tsx';
 
 export default function Route(): ReactElement {
-  return (<OfficersOnly><MemberRoute screen={MergeScreen} /></OfficersOnly>);
+  return (
+    <OfficersOnly>
+      <MemberRoute screen={MergeScreen} />
+    </OfficersOnly>
+  );
 }

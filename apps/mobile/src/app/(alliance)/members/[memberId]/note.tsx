@@ -4,5 +4,9 @@ import { NoteScreen } from '../../../../features/members/NoteScreen.tsx';
 import { OfficersOnly } from '../../../../features/shared/OfficersOnly.tsx';
 
 export default function Route(): ReactElement {
-  return (<OfficersOnly><MemberRoute screen={NoteScreen} /></OfficersOnly>);
+  return (
+    <OfficersOnly>
+      <MemberRoute screen={NoteScreen} />
+    </OfficersOnly>
+  );
 }
