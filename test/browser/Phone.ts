@@ -72,6 +72,20 @@ export class Phone {
     await this.page.goto(link);
   }
 
+  /** Resolves once the writes that the app has started are stored, which takes the preview longer than a phone. */
+  async waitUntilStored(): Promise<void> {
+    await this.page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          const request = indexedDB.open('keyval-store');
+          // A transaction completes after every earlier one on the same object store.
+          request.addEventListener('success', () =>
+            request.result.transaction('keyval', 'readwrite').addEventListener('complete', () => resolve(null)),
+          );
+        }),
+    );
+  }
+
   /** Kills the app and opens it again on the same screen. */
   async restart(): Promise<void> {
     await this.page.reload();

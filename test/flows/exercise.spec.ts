@@ -11,6 +11,7 @@ test('a draft survives a restart and saves blank as no record and 0 as zero', as
   await phone.page.getByPlaceholder('No record').first().focus();
   await phone.page.keyboard.type('23.36G\n\n0\n');
 
+  await phone.waitUntilStored();
   await phone.restart();
   await expect(phone.getText('This is your unsaved draft.')).toBeVisible();
   await phone.getButton('Save record').click();
@@ -22,6 +23,7 @@ test('a draft survives a restart and saves blank as no record and 0 as zero', as
   const { id } = await getLatestExercise(demo, 'marshal');
   const values = (await demo.records.listBy(scores, 'eventId', id)).map(({ value }) => value);
   expect(values.toSorted((first, second) => first - second)).toEqual([0, 23_360_000_000]);
+  await phone.waitUntilStored();
   await phone.openLink('/exercises/new/marshal');
   await expect(phone.getField('Notes')).toHaveValue('');
 });

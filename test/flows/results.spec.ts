@@ -43,6 +43,7 @@ test('an unreadable score names its cell, saves nothing and survives a restart',
   await phone.getButton('Save 1 score').click();
 
   await expect(phone.getText('Not saved yet. Check the number for Pim (Total).')).toBeVisible();
+  await phone.waitUntilStored();
   await phone.restart();
   await expect(phone.getField('Pim')).toHaveValue('n/a');
   expect(await demo.records.listBy(scores, 'eventId', match.id)).toEqual([]);
@@ -54,7 +55,10 @@ test('attendance marked offline reaches the server on reconnection', async ({ op
   await expect(phone.getButton('Mark 20 played')).toBeVisible();
   await phone.setOffline(true);
 
-  await phone.page.getByRole('radio', { name: /: No-show$/ }).first().click();
+  await phone.page
+    .getByRole('radio', { name: /: No-show$/ })
+    .first()
+    .click();
   await phone.getButton('Mark 19 played').click();
   await expect(phone.getText('No-show · Pending')).toBeVisible();
   await phone.setOffline(false);

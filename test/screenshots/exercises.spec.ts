@@ -2,7 +2,13 @@ import { getLatestExercise } from '../browser/exercises.ts';
 import { expect, test } from '../browser/fixtures.ts';
 
 test('Exercise forms', async ({ openPhone }) => {
-  const phone = await openPhone('officer', '/exercises/new/marshal');
+  const phone = await openPhone('officer', '/events');
+  await phone.getTab('Exercise').click();
+  await expect(phone.getButton('Plague Marauder').first()).toBeVisible();
+  await phone.capture('exercises-list');
+  await phone.getButton('Add an event').click();
+  await phone.capture('exercises-add-menu');
+  await phone.getButton('Marshal’s Guard').click();
   await phone.page.getByPlaceholder('No record').first().focus();
   await phone.page.keyboard.type('23.36G\n');
   await phone.capture('exercises-new-marshal');
@@ -12,6 +18,7 @@ test('Exercise forms', async ({ openPhone }) => {
   await phone.page.mouse.move(200, 400);
   await phone.page.mouse.wheel(0, 300);
   await phone.capture('exercises-entry-invalid');
+  await phone.waitUntilStored();
   await phone.restart();
   await expect(phone.getText('This is your unsaved draft.')).toBeVisible();
   await phone.capture('exercises-draft');
@@ -59,4 +66,18 @@ test('Exercise record', async ({ openPhone, demo }) => {
   await phone.openLink(`/exercises/${id}`);
   await expect(phone.getText('Record deleted')).toBeVisible();
   await phone.capture('exercises-deleted');
+});
+
+test('no Exercise yet', async ({ openPhone }) => {
+  const phone = await openPhone('freeLeader', '/events');
+  await phone.getTab('Exercise').click();
+  await expect(phone.getText('No Exercise recorded')).toBeVisible();
+  await phone.capture('exercises-list-empty');
+  await phone.getButton('Record an Exercise').click();
+  await phone.getButton('Sandworm Battle').click();
+  await phone.getButton('Higher tier').click();
+  await phone.getField('Juniper').fill('2.4G');
+  await phone.getButton('Save record').click();
+  await expect(phone.getText(/^This is the first/)).toBeVisible();
+  await phone.capture('exercises-first-record');
 });

@@ -32,8 +32,14 @@ test('review by an officer', async ({ openPhone, demo }) => {
   await phone.capture('results-scores-draft');
   await phone.getButton('Save 5 scores').click();
   await phone.getButton('Attendance').click();
-  await phone.page.getByRole('radio', { name: /: Excused$/ }).nth(4).click();
-  await phone.page.getByRole('radio', { name: /: No-show$/ }).nth(5).click();
+  await phone.page
+    .getByRole('radio', { name: /: Excused$/ })
+    .nth(4)
+    .click();
+  await phone.page
+    .getByRole('radio', { name: /: No-show$/ })
+    .nth(5)
+    .click();
   await phone.capture('results-attendance');
 
   await phone.setOffline(true);
@@ -89,6 +95,6 @@ test('matches that are not in an ordinary review', async ({ openPhone, demo, ser
   await phone.capture('results-upcoming');
   server.clock.setTime(addMinutes(upcomingMatch.startsAt, 12));
   await phone.resume();
-  await expect(phone.getText('The battle is on')).toBeVisible();
+  await expect(phone.getText('The match is live')).toBeVisible();
   await phone.capture('results-live');
 });

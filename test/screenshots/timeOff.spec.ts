@@ -38,4 +38,12 @@ test('time off as an officer sees it', async ({ openPhone, demo }) => {
   await phone.openLink(`/members/${(await demo.getMember('Kestrel')).id}/time-off`);
   await expect(phone.getText('No time off planned')).toBeVisible();
   await phone.capture('time-off-empty');
+
+  await phone.openLink(`/matches/${(await demo.getMatch('rostered')).id}?tab=roster`);
+  await expect(phone.getText(/is rostered but away/)).toBeVisible();
+  await expect(phone.getText('Away until 17 Jan')).toBeVisible();
+  await expect(phone.getText(/^Played \d of \d$/).first()).toBeVisible();
+  await phone.capture('time-off-roster-warning');
+  await phone.getButton('Take out').click();
+  await expect(phone.getText(/is rostered but away/)).toBeHidden();
 });

@@ -6,7 +6,13 @@ import { ReviewAlliance } from '../testing/ReviewAlliance.ts';
 import { addDays } from '../time/calendar.ts';
 import { setTimeOff } from './attendanceCommands.ts';
 import { timeOffPeriods } from './tables.ts';
-import { findMatchTimeOff, findOverlappingTimeOff, groupTimeOff, listRosterConflicts } from './timeOff.ts';
+import {
+  findMatchTimeOff,
+  findOverlappingTimeOff,
+  groupTimeOff,
+  listRosterConflicts,
+  listRosteredAbsences,
+} from './timeOff.ts';
 
 let alliance: ReviewAlliance;
 let player: Member;
@@ -65,6 +71,14 @@ test('lists as conflicts only the upcoming matches inside the period', async () 
   const range = { startDate: '2027-01-01', endDate: '2027-01-21' };
 
   expect(listRosterConflicts(alliance.view, player.id, range, alliance.currentTime)).toEqual([upcomingMatch]);
+});
+
+test('lists as absences only the rostered members who are away', async () => {
+  const match = await alliance.addRosteredMatch(0, [player, alliance.leader]);
+  await alliance.addTimeOff(player, '2027-01-14', '2027-01-17');
+  await alliance.addTimeOff(alliance.addMember(), '2027-01-14', '2027-01-17');
+
+  expect(listRosteredAbsences(alliance.view, match, alliance.currentTime)).toMatchObject([{ member: player }]);
 });
 
 test('groups a period as current through its last day', async () => {

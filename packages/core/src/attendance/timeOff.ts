@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 import * as v from 'valibot';
 import { allianceProfiles } from '../alliance/tables.ts';
+import { members, type Member } from '../members/tables.ts';
 import type { RecordStore, RecordView } from '../records/recordStore.ts';
 import { rosterSlots, stormMatches, type StormMatch } from '../storms/tables.ts';
 import { createOptionalLineSchema } from '../text/textSchema.ts';
@@ -88,6 +89,21 @@ export function listRosterConflicts(
     .flatMap(({ matchId }) => view.get(stormMatches, { id: matchId }) ?? [])
     .filter((match) => match.startsAt > currentTime && includesDate(range, getMatchDay(view, match)));
   return sortBy(conflictingMatches, 'startsAt');
+}
+
+/** Returns the members on the roster of the upcoming `match` who have time off on its day and have not withdrawn. */
+export function listRosteredAbsences(
+  view: RecordView,
+  match: StormMatch,
+  currentTime: Timestamp,
+): { member: Member; period: TimeOff }[] {
+  if (match.startsAt <= currentTime) return [];
+  const absences = view.listBy(rosterSlots, 'matchId', match.id).flatMap(({ memberId, hasWithdrawn }) => {
+    const member = view.get(members, { id: memberId });
+    const period = findMatchTimeOff(view, match, memberId);
+    return member && period && !hasWithdrawn ? [{ member, period }] : [];
+  });
+  return sortBy(absences, ({ member }) => member.name);
 }
 
 export async function deleteMemberTimeOff(records: RecordStore, memberId: string): Promise<void> {

@@ -22,7 +22,13 @@ beforeEach(() => {
 });
 
 function closeAsWin({ id }: StormMatch): Promise<void> {
-  return alliance.execute(closeMatch, { matchId: id, result: 'win', opponent: 'Kraken', ownScore: 2, opponentScore: 1 });
+  return alliance.execute(closeMatch, {
+    matchId: id,
+    result: 'win',
+    opponent: 'Kraken',
+    ownScore: 2,
+    opponentScore: 1,
+  });
 }
 
 describe('result commands', () => {

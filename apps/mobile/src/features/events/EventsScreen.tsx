@@ -13,13 +13,15 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { TabHeader } from '../../ui/headers.tsx';
 import { ScreenFrame } from '../../ui/Screen.tsx';
 import { SectionedList } from '../../ui/SectionedList.tsx';
+import { listExerciseItems, listExerciseMenuItems } from '../exercises/exerciseEventItems.tsx';
+import { NoExercises } from '../exercises/NoExercises.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import { createEventSections, type EventCategory, type EventItem } from './eventItems.ts';
 import { listMatchItems } from './matchEventItems.tsx';
 
-const EVENT_SOURCES: readonly ((alliance: AllianceStore) => EventItem[])[] = [listMatchItems];
+const EVENT_SOURCES: readonly ((alliance: AllianceStore) => EventItem[])[] = [listMatchItems, listExerciseItems];
 
-function listAddMenuItems({ profile }: AllianceStore): MenuItem[] {
+function listMatchMenuItems({ profile }: AllianceStore): MenuItem[] {
   return listEnabledStorms(profile).map((type) => ({
     label: t(`storms.types.${type}`),
     detail: t('events.scheduleStorm'),
@@ -33,11 +35,12 @@ export const EventsScreen = observer(function EventsScreen(): ReactElement {
   const { profile, isOfficer } = alliance;
   const { showMenu } = useDialogs();
   const [filter, setFilter] = useState<EventCategory | 'all'>('all');
-  const filters: (EventCategory | 'all')[] = ['all', ...listEnabledStorms(profile)];
+  const filters: (EventCategory | 'all')[] = ['all', ...listEnabledStorms(profile), 'exercise'];
   const items = EVENT_SOURCES.flatMap((listItems) => listItems(alliance)).filter(
     ({ category }) => filter === 'all' || category === filter,
   );
-  const openAddMenu = (): void => showMenu({ title: t('events.add'), items: listAddMenuItems(alliance) });
+  const openAddMenu = (): void =>
+    showMenu({ title: t('events.add'), items: [...listMatchMenuItems(alliance), ...listExerciseMenuItems()] });
 
   const header = (
     <>
@@ -70,7 +73,7 @@ export const EventsScreen = observer(function EventsScreen(): ReactElement {
         sections={createEventSections(items, alliance.clock.observeMinute(), profile.resetTime)}
         getKey={(item) => item.key}
         renderItem={(item) => item.element}
-        empty={emptyState}
+        empty={filter === 'exercise' ? <NoExercises /> : emptyState}
       />
     </ScreenFrame>
   );

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { getLocalDate } from '../../i18n/formatTime.ts';
 import type { ListSection } from '../../ui/SectionedList.tsx';
 
-export type EventCategory = 'desert' | 'canyon';
+export type EventCategory = 'desert' | 'canyon' | 'exercise';
 
 /** One entry of the Events tab. Each feature with events supplies a function that lists its items. */
 export interface EventItem {

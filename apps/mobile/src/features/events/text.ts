@@ -3,7 +3,7 @@ export const eventsText = {
   add: 'Add an event',
   scheduleStorm: 'Schedule a match',
   filter: 'Event type',
-  filters: { all: 'All', desert: 'Desert', canyon: 'Canyon' },
+  filters: { all: 'All', desert: 'Desert', canyon: 'Canyon', exercise: 'Exercise' },
   sections: { today: 'Today', thisWeek: 'This week', nextWeek: 'Next week', later: 'Later', past: 'Results' },
   signupCount: '{{count}} of {{limit}}',
   signupSurplus: '{{count}} available',

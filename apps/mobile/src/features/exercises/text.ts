@@ -1,5 +1,4 @@
 export const exercisesText = {
-  filter: 'Exercise',
   kinds: { marshal: 'Marshal’s Guard', sandworm: 'Sandworm Battle', plague: 'Plague Marauder' },
   amounts: { marshal: 'Damage', sandworm: 'Damage', plague: 'Score' },
   totals: { marshal: 'Total damage', sandworm: 'Total damage', plague: 'Total score' },
@@ -8,7 +7,7 @@ export const exercisesText = {
     sandworm: 'Sandworm tiers go up in tens.',
     plague: 'The level shown on the Marauder.',
   },
-  addDetail: 'Record an Exercise',
+  add: 'Record an Exercise',
   tier: 'Tier',
   tierValue: 'Tier {{tier}}',
   previousValue: 'Last {{value}}',
@@ -16,7 +15,14 @@ export const exercisesText = {
   lowerTier: 'Lower tier',
   higherTier: 'Higher tier',
   noValue: '–',
-  rowSubtitle: '{{date}} · tier {{tier}} · {{count}} recorded',
+  rowSubtitle_zero: '{{date}} · tier {{tier}}',
+  rowSubtitle_one: '{{date}} · tier {{tier}} · {{count}} player',
+  rowSubtitle_other: '{{date}} · tier {{tier}} · {{count}} players',
+  noEvents: {
+    title: 'No Exercise recorded',
+    officer: 'Record one after the fight to get a ranking and a comparison with last time.',
+    member: 'When an officer records one, its ranking shows up here.',
+  },
   form: {
     newSubtitle: 'New record',
     editSubtitle: 'Correct the record',

@@ -1,7 +1,7 @@
 export const resultsText = {
   upcoming: { title: 'No result yet', message: 'Results open an hour after the start: {{time}}.' },
-  live: { title: 'The battle is on', message: 'Results open in' },
-  awaiting: { title: 'Not recorded yet', message: 'The result appears here once an officer saves it.' },
+  live: { title: 'The match is live', message: 'Results open in' },
+  awaiting: { title: 'Not recorded yet', message: 'Waiting for an officer to save it.' },
   closed: { title: 'This match is closed', message: 'Reopen it on the Results tab to make changes.' },
   openResults: 'Go to results',
   label: 'Result',
@@ -49,6 +49,14 @@ export const resultsText = {
     done: 'Done',
     emptyTitle: 'Nobody is listed',
     emptyMessage: 'This match had no roster. Add whoever played, or enter their scores.',
+  },
+  notes: {
+    timeOff: 'Away until {{date}}',
+    missed: 'Missed the last {{count}}',
+    leftOut: 'Left out {{count}} weeks in a row',
+    played: 'Played {{playedCount}} of {{expectedCount}}',
+    joined: 'Joined this week',
+    noHistory: 'No recent starts',
   },
   outcome: {
     opponent: 'Opponent',

@@ -15,6 +15,7 @@ import { SectionedList } from '../../ui/SectionedList.tsx';
 import { MemberPicker } from '../shared/MemberPicker.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import type { MatchProps } from '../storms/MatchRoute.tsx';
+import { AbsenceBanners } from '../timeOff/AbsenceBanners.tsx';
 import { AutoAssignButton } from './AutoAssignButton.tsx';
 import { CandidateRow } from './CandidateRow.tsx';
 import { OwnSlotCard } from './OwnSlotCard.tsx';
@@ -92,6 +93,7 @@ const EditableRoster = observer(function EditableRoster({ match, editor }: Roste
     <>
       <OwnSlotCard match={match} />
       <WithdrawalBanners match={match} />
+      <AbsenceBanners match={match} />
       <RosterFigures editor={editor} />
     </>
   );

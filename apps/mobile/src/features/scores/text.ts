@@ -4,7 +4,7 @@ export const scoresText = {
   ranking: 'Ranking',
   recorded: '{{count}} recorded',
   recordedOf: '{{recordedCount}} of {{rowCount}} recorded',
-  formatHint: 'Type {{example}} or the full number. Blank means no record; 0 is a recorded zero.',
+  formatHint: 'Type {{example}} or the full number. Blank means no record, and 0 is a recorded zero.',
   addMember: 'Add someone who isn’t listed',
   addMemberTitle: 'Add a player',
   cell: '{{name}} ({{category}})',

@@ -95,7 +95,8 @@ const AmountRow = memo(function AmountRow(props: AmountRowProps): ReactElement {
           onSubmitEditing={() => onSubmit(cellKey)}
           returnKeyType="next"
           submitBehavior="submit"
-          selectTextOnFocus
+          // Selecting lags behind the focus, so in an empty cell it would swallow the first typed digits.
+          selectTextOnFocus={!isFocused && text !== ''}
           boxStyle={styles.box}
           style={styles.input}
         />

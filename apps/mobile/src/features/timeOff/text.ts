@@ -12,6 +12,11 @@ export const timeOffText = {
     all: 'Each entry is visible only to that member and the officers.',
   },
   rosteredIn: 'Rostered for {{matches}}',
+  absence: {
+    message: '{{name}} is rostered but away {{period}}.',
+    action: 'Take out',
+    actionLabel: 'Take out {{name}}',
+  },
   empty: {
     title: 'No time off planned',
     own: 'Going away? Tell the officers, so they plan without you and don’t mark you as a no-show.',
