@@ -43,7 +43,7 @@ test('review by an officer', async ({ openPhone, demo }) => {
   await phone.capture('results-attendance');
 
   await phone.setOffline(true);
-  await phone.getButton(/^Mark /).click();
+  await phone.getButton('15 played without a score').click();
   await phone.getButton('Done').click();
   await phone.getField('Our score').fill('310,400');
   await phone.getButton('Save result and close').click();

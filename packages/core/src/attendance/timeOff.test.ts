@@ -93,7 +93,7 @@ test('groups a period as current through its last day', async () => {
   });
 });
 
-test('finds an overlap exactly when two periods have a day in common', () => {
+test('finds an overlap exactly when two periods have a day in common', async () => {
   const dayLists = fc
     .tuple(fc.nat(12), fc.integer({ min: 1, max: 6 }))
     .map(([offset, length]) => Array.from({ length }, (_, index) => addDays('2027-01-25', offset + index)));
@@ -104,7 +104,7 @@ test('finds an overlap exactly when two periods have a day in common', () => {
     endDate: days.at(-1) ?? '',
     reason: '',
   });
-  fc.assert(
+  await fc.assert(
     fc.property(dayLists, dayLists, (newDays, storedDays) => {
       const overlap = findOverlappingTimeOff(toPeriod('new', newDays), [toPeriod('stored', storedDays)]);
       expect(overlap !== undefined).toBe(newDays.some((day) => storedDays.includes(day)));

@@ -55,8 +55,8 @@ describe('parseAmount', () => {
     expect(parseAmount(text)).toEqual({ isValid: false, error });
   });
 
-  test('reads every amount back with each group separator', () => {
-    fc.assert(
+  test('reads every amount back with each group separator', async () => {
+    await fc.assert(
       fc.property(amounts, fc.constantFrom(',', '.', ' ', "'", '\u00A0', ''), (value, separator) => {
         expect(parseAmount(formatAmount(value).replaceAll(',', separator))).toEqual({ isValid: true, value });
       }),
@@ -64,9 +64,9 @@ describe('parseAmount', () => {
     );
   });
 
-  test('reads two decimals before a suffix without a rounding error', () => {
+  test('reads two decimals before a suffix without a rounding error', async () => {
     const units = fc.constantFrom({ suffix: 'K', size: 10 }, { suffix: 'M', size: 1e4 }, { suffix: 'G', size: 1e7 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(999), fc.nat(99), fc.constantFrom('.', ','), units, (whole, hundredths, separator, unit) => {
         const text = `${whole}${separator}${String(hundredths).padStart(2, '0')}${unit.suffix}`;
         expect(parseAmount(text)).toEqual({ isValid: true, value: (whole * 100 + hundredths) * unit.size });
@@ -75,9 +75,9 @@ describe('parseAmount', () => {
     );
   });
 
-  test('returns only storable values, and 0 only for a text whose digits are all 0', () => {
+  test('returns only storable values, and 0 only for a text whose digits are all 0', async () => {
     const texts = fc.string({ unit: fc.constantFrom(...'0001279.,, KMGn/-e'.split('')), maxLength: 10 });
-    fc.assert(
+    await fc.assert(
       fc.property(texts, (text) => {
         const result = parseAmount(text);
         fc.pre(result.isValid && result.value !== null);

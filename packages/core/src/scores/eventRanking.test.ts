@@ -19,8 +19,8 @@ test('has no average without records', () => {
   expect(rankValues([])).toEqual({ entries: [], total: 0, average: null });
 });
 
-test('positions each score one after the number of higher scores', () => {
-  fc.assert(
+test('positions each score one after the number of higher scores', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.nat(5), { maxLength: 12 }), (values) => {
       const expectedPositions = values.map((value) => values.filter((other) => other > value).length + 1);
       expect(rankValues(values).entries.map(({ position }) => position)).toEqual(

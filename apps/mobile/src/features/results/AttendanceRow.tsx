@@ -47,6 +47,7 @@ export const AttendanceRow = observer(function AttendanceRow({
       member={member}
       subtitle={isPending ? `${statusLabel} · ${t('common.pending')}` : statusLabel}
       subtitleColor={status ? ATTENDANCE_COLORS[status] : undefined}
+      hasWideAction
       action={
         <Row gap={0} role="radiogroup" aria-label={member.name}>
           {AttendanceStatusSchema.options.map((option) =>

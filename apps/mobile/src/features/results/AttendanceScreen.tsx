@@ -28,6 +28,8 @@ export const AttendanceScreen = observer(function AttendanceScreen({ match }: Ma
   const participantIds = new Set(participants.map(({ member }) => member.id));
   const proposal = proposeAttendance(alliance.view, match);
   const proposedStatuses = new Map(proposal.map(({ memberId, status }) => [memberId, status]));
+  // Some officers record only the top scores, and then a missing score says nothing about attendance.
+  const presumedNoShows = proposal.filter(({ status }) => status === 'noShow');
   const sections = GROUPS.map((group) => {
     const items = participants.filter(({ role }) => (role ?? 'other') === group);
     const title = match.preparation === 'rostered' ? t(`results.attendance.sections.${group}`) : t('results.players');
@@ -71,6 +73,13 @@ export const AttendanceScreen = observer(function AttendanceScreen({ match }: Ma
         }
       />
       <Footer>
+        {presumedNoShows.length > 0 && (
+          <Button
+            label={t('results.attendance.markPlayed', { count: presumedNoShows.length })}
+            variant="secondary"
+            onPress={() => saveEntries(presumedNoShows.map(({ memberId }) => ({ memberId, status: 'played' })))}
+          />
+        )}
         {proposal.length > 0 ? (
           <Button
             label={t('results.attendance.applyProposal', {

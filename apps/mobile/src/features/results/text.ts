@@ -43,6 +43,7 @@ export const resultsText = {
     suggested: '{{status}}?',
     unmarked_one: '{{count}} starter to mark',
     unmarked_other: '{{count}} starters to mark',
+    markPlayed: '{{count}} played without a score',
     applyProposal: 'Mark {{summary}}',
     sections: { starter: 'Starters', sub: 'Substitutes', other: 'Others' },
     hint: 'Each tap is saved. Anyone with points has played, and only a starter can be a no-show.',

@@ -81,6 +81,7 @@ const AmountRow = memo(function AmountRow(props: AmountRowProps): ReactElement {
       member={{ name }}
       subtitle={error ?? subtitle}
       subtitleColor={error || hasWarning ? 'danger' : undefined}
+      hasWideAction
       action={
         <Input
           {...AMOUNT_INPUT_PROPS}
