@@ -20,15 +20,18 @@ function getInitials(name: string): string {
 
 export function Avatar({ name, size = 36 }: { readonly name: string; readonly size?: number }): ReactElement {
   const color = getAvatarColor(name);
+  const initials = getInitials(name);
+  // Barlow Condensed has Latin letters only.
+  const isLatin = /^[\p{Script=Latin}\d]+$/u.test(initials);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: getTint(color, 0.2) }]}>
       <Text
-        variant="heading"
+        variant={isLatin ? 'heading' : 'bodyStrong'}
         color={color}
         allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
+        style={{ fontSize: size * (isLatin ? 0.42 : 0.36), lineHeight: size * 0.56 }}
       >
-        {getInitials(name)}
+        {initials}
       </Text>
     </View>
   );

@@ -49,7 +49,7 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, subtitle, action, leading }: StackHeaderProps): ReactElement {
   return (
-    <Row style={styles.stackHeader}>
+    <Row gap={spacing.tiny} style={styles.stackHeader}>
       {leading ?? <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
       <Column gap={0} fills>
         <Text role="heading" variant="headline" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>

@@ -1,6 +1,7 @@
 import type { Timestamp } from '@alliance/core/time/timestamp';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../services.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -34,7 +35,7 @@ export function DateTimeRow({
             </Text>
           ) : null}
         </Column>
-        <Row>
+        <Row wraps style={styles.pickers}>
           {modes.map((mode) => (
             <DateTimePicker
               key={mode}
@@ -49,3 +50,5 @@ export function DateTimeRow({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ pickers: { flexShrink: 1 } });

@@ -1,6 +1,6 @@
 export const signupsText = {
   available: 'Available',
-  unavailable: 'Not available',
+  unavailable: 'Can’t play',
   setAvailable: '{{name}} is available',
   setUnavailable: '{{name}} is not available',
   filter: 'Answers',
@@ -23,7 +23,7 @@ export const signupsText = {
     unavailable: 'You’re not available',
     unanswered: 'You didn’t answer',
     draft: 'Sign-ups aren’t open yet',
-    closes: 'Sign-ups close {{time}}',
+    closes: 'Deadline: {{time}}',
     closed: 'Sign-ups are closed',
     opensLater: 'An officer opens them when the match is settled',
   },

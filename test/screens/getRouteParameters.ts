@@ -1,0 +1,20 @@
+import { joinRequests } from '@alliance/core/alliance/tables';
+import { timeOffPeriods } from '@alliance/core/attendance/tables';
+import { exercises } from '@alliance/core/exercises/tables';
+import type { Table } from '@alliance/core/records/table';
+import type { Demo } from '../browser/Demo.ts';
+
+/** Returns the demo's values for each dynamic segment of the app's routes. */
+export async function getRouteParameters(demo: Demo): Promise<Record<string, string[]>> {
+  async function getFirstId(table: Table): Promise<string[]> {
+    return (await demo.records.list(table)).slice(0, 1).map((record) => String(record.id));
+  }
+  return {
+    exerciseId: await getFirstId(exercises),
+    kind: ['marshal'],
+    matchId: [(await demo.getMatch('rostered')).id, (await demo.getMatch('review')).id],
+    memberId: [(await demo.getMember('Pim')).id],
+    requestId: await getFirstId(joinRequests),
+    timeOffId: await getFirstId(timeOffPeriods),
+  };
+}
