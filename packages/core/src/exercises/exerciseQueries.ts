@@ -3,11 +3,12 @@ import { allianceProfiles } from '../alliance/tables.ts';
 import type { ExerciseKind } from '../game/exercises.ts';
 import { sortMembersByName } from '../members/memberQueries.ts';
 import { members, type Member } from '../members/tables.ts';
+import { wasMemberBetween } from '../members/wasMemberBetween.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { getEventRanking, type EventRanking } from '../scores/eventRanking.ts';
 import { scores } from '../scores/tables.ts';
 import type { CalendarDate } from '../time/calendar.ts';
-import { DEFAULT_RESET_TIME, getGameDay } from '../time/gameTime.ts';
+import { DEFAULT_RESET_TIME, getGameTimestamp } from '../time/gameTime.ts';
 import { exercises, type Exercise } from './tables.ts';
 
 export function getExerciseRanking(view: RecordView, exercise: Exercise): EventRanking {
@@ -33,13 +34,11 @@ export function getRelativeChange(value: number | null, previousValue: number | 
 /** Returns those who were members on the day of `exercise` and have no damage in it, in name order. */
 export function listMembersWithoutDamage(view: RecordView, exercise: Exercise): Member[] {
   const resetTime = view.get(allianceProfiles, {})?.resetTime ?? DEFAULT_RESET_TIME;
-  const wasMember = ({ tenures }: Member): boolean =>
-    tenures.some(
-      ({ joinedAt, leftAt }) =>
-        getGameDay(joinedAt, resetTime) <= exercise.date &&
-        (leftAt === null || exercise.date <= getGameDay(leftAt, resetTime)),
-    );
+  const dayStart = getGameTimestamp(exercise.date, '00:00', resetTime);
+  const dayEnd = getGameTimestamp(exercise.date, '23:59', resetTime);
   return sortMembersByName(
-    view.list(members).filter((member) => findDamage(view, exercise, member.id) === null && wasMember(member)),
+    view
+      .list(members)
+      .filter((member) => findDamage(view, exercise, member.id) === null && wasMemberBetween(member, dayStart, dayEnd)),
   );
 }

@@ -1,4 +1,5 @@
 import type { Member } from '../members/tables.ts';
+import { wasMemberBetween } from '../members/wasMemberBetween.ts';
 import type { HeldEvent } from './heldEvents.ts';
 
 export interface Participation {
@@ -10,12 +11,7 @@ export interface Participation {
 
 /** Returns whether `event` was held while `member` was in the alliance. A score proves it, also for imported history. */
 export function isCountedFor(event: HeldEvent, member: Member): boolean {
-  if (event.scoresByMemberId.has(member.id)) return true;
-  // A player who was imported as a former member has a tenure of no length.
-  return member.tenures.some(
-    ({ joinedAt, leftAt }) =>
-      joinedAt <= event.endsAt && (leftAt === null || (leftAt > event.startsAt && leftAt !== joinedAt)),
-  );
+  return event.scoresByMemberId.has(member.id) || wasMemberBetween(member, event.startsAt, event.endsAt);
 }
 
 /** Counts each pair of an event and a member once. Pass one member for that member's own participation. */
