@@ -66,6 +66,12 @@ test('leaves a stranger with a similar name unmatched', async () => {
   ]);
 });
 
+test('does not trust a match to a name that is shorter than the printed one', async () => {
+  const rows = await scanImage(reader, await drawNames(['Tove ⁂', 'Pim ˚˚˚']), 'total', createRoster(['Tove', 'Pim']));
+
+  expect(rows).toMatchObject([{ isFlagged: true }, { isFlagged: true }]);
+});
+
 test.each(['vs', 'power'] as const)("does not match another alliance's player of the same name in %s", async (kind) => {
   const image = await drawLeaderboard(kind, [
     { name: 'Kestrel', value: 900_000, tag: 'BEAR' },

@@ -14,7 +14,7 @@ interface TextOptions {
 /** As in the game, Latin text is heavy and the fallback font for other scripts is thin. */
 function formatSpans(text: string): string {
   return escape(text).replace(
-    /[\u0600-\u06FF][\u0600-\u06FF ]*|[\u3040-\uD7AF]+/g,
+    /[\u0600-\u06FF][\u0600-\u06FF ]*|[\u0400-\u04FF\u3040-\uD7AF]+/g,
     '<tspan font-weight="400">$&</tspan>',
   );
 }

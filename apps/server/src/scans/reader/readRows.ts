@@ -7,7 +7,7 @@ import { readPositions, type RowPosition } from './layouts/positions.ts';
 import { findRankingRows } from './layouts/rankingRows.ts';
 import { SCREENS_BY_KIND, type Screen } from './layouts/screens.ts';
 import { findStackedRows } from './layouts/stackedRows.ts';
-import { readNames } from './names/readNames.ts';
+import { readNames, type NameReading } from './names/readNames.ts';
 import { readTag } from './names/readTag.ts';
 import type { OcrEngine } from './ocr/OcrEngine.ts';
 import { uniteBoxes } from './pixels/box.ts';
@@ -17,7 +17,7 @@ import { checkDescendingOrder } from './values/descendingOrder.ts';
 import { readAmount } from './values/readAmount.ts';
 import { hasExpectedWidth, isClipped } from './values/valueGeometry.ts';
 
-type ReadRow = ListRow & Pick<ScanRow, 'name' | 'alternativeNames' | 'tag'> & { readonly amount: AmountReading };
+type ReadRow = ListRow & NameReading & { readonly amount: AmountReading };
 
 const UNRANKED: RowPosition = { position: null, isPinned: false };
 
@@ -31,13 +31,10 @@ async function readCells(engine: OcrEngine, page: Page, screen: Screen, roster: 
       rows.map(async (row) => ({ ...row, amount: await readAmount(engine, page.image, row.valueLine, screen.field) })),
     ),
   ]);
-  const completeRows = rowsWithAmounts.map((row, index) => ({
-    ...row,
-    name: '',
-    alternativeNames: [],
-    tag: null,
-    ...names[index],
-  }));
+  const completeRows = rowsWithAmounts.flatMap((row, index) => {
+    const name = names[index];
+    return name === undefined ? [] : { ...row, ...name };
+  });
   return completeRows.filter((row) => belongsToScreen(row, completeRows, screen, page.textHeight));
 }
 
@@ -111,7 +108,10 @@ export async function readRows(engine: OcrEngine, page: Page, kind: ScanKind, ro
       tag: tags[index] ?? null,
       value: candidates[0] ?? null,
       label,
-      confidence: isLabelValid(kind, label) ? confidence : Math.min(confidence, VALUE_CONFIDENCES.doubtful),
+      confidence:
+        isLabelValid(kind, label) && !row.isNameDoubtful
+          ? confidence
+          : Math.min(confidence, VALUE_CONFIDENCES.doubtful),
       ...(positions[index] ?? UNRANKED),
       box: toBoundingBox(page, uniteBoxes(row.nameBox, row.valueLine.box)),
     };

@@ -1,5 +1,5 @@
 import { createNameMatcher, type ScannedName, type ScanRoster } from '@alliance/core/scans/nameMatcher';
-import maxBy from 'lodash/maxBy.js';
+import uniq from 'lodash/uniq.js';
 import { FOREIGN_LANGUAGES, LANGUAGE_GROUPS, usesScript, type ForeignLanguage } from '../ocr/languages.ts';
 import type { OcrEngine } from '../ocr/OcrEngine.ts';
 import type { Rendering } from '../ocr/renderLine.ts';
@@ -7,7 +7,12 @@ import type { Box } from '../pixels/box.ts';
 import { extractInk } from '../pixels/ink.ts';
 import type { RgbImage } from '../pixels/rgbImage.ts';
 import { NameCell, type NameAttempt } from './NameCell.ts';
-import { getPlausibility, hasRepeatedSpelling, isClear, isMatched, toScannedName, type Spelling } from './spellings.ts';
+import { getPlausibility, hasRepeatedSpelling, isClear } from './spellings.ts';
+
+export interface NameReading extends ScannedName {
+  /** A match of these spellings must be reviewed. */
+  readonly isNameDoubtful: boolean;
+}
 
 export const ENGLISH_RENDERINGS: readonly [NameAttempt, ...NameAttempt[]] = [
   { padding: 0.25, aspect: 0.78, gamma: 1.5 },
@@ -38,11 +43,8 @@ function getNearMemberIds({ spellings }: NameCell): string[] {
 
 async function readEnglish(cell: NameCell): Promise<void> {
   for (const [index, rendering] of ENGLISH_RENDERINGS.entries()) {
-    if (isMatched(cell.spellings) || isClear(cell.spellings)) return;
-    const looksLatin =
-      getNearMemberIds(cell).length > 0 ||
-      hasRepeatedSpelling(cell.spellings) ||
-      cell.spellings.some(({ ocrConfidence }) => ocrConfidence >= 0.7);
+    if (cell.isMatched || isClear(cell.spellings)) return;
+    const looksLatin = !cell.isThin || getNearMemberIds(cell).length > 0 || hasRepeatedSpelling(cell.spellings);
     if (index >= BASE_RENDERING_COUNT && !looksLatin) return;
     await cell.readEnglish(rendering);
   }
@@ -56,11 +58,11 @@ async function readLanguages(
 ): Promise<void> {
   async function readCell(cell: NameCell, language: ForeignLanguage): Promise<void> {
     for (const rendering of renderings) {
-      if (!isMatched(cell.spellings)) await cell.readForeign(rendering, language);
+      if (!cell.isMatched) await cell.readForeign(rendering, language);
     }
   }
 
-  // The selection precedes all reads, so that the result does not depend on which worker finishes first.
+  // `isNeeded` sees the spellings of earlier rounds only, not those of whichever worker finishes first.
   const cellsByLanguage = new Map(
     FOREIGN_LANGUAGES.map((language) => [language, cells.filter((cell) => isNeeded(cell, language))]),
   );
@@ -73,16 +75,23 @@ async function readLanguages(
   );
 }
 
+function toNameReading(cell: NameCell): NameReading {
+  const spellings = cell.listRankedSpellings();
+  const [name = '', ...alternativeNames] = uniq(spellings.map((spelling) => spelling.name));
+  const tag = spellings.find((spelling) => spelling.tag !== null)?.tag ?? null;
+  return { name, alternativeNames, tag, isNameDoubtful: cell.isDoubtful };
+}
+
 /** Reads the name in each of `boxes`, with more renderings and languages for those that `roster` does not confirm. */
 export async function readNames(
   engine: OcrEngine,
   image: RgbImage,
   boxes: readonly Box[],
   roster: ScanRoster,
-): Promise<ScannedName[]> {
+): Promise<NameReading[]> {
   const context = {
     engine,
-    allianceTag: roster.allianceTag,
+    roster,
     matchName: createNameMatcher({ ...roster, allianceTag: null }),
   };
   const inks = await Promise.all(boxes.map((box) => extractInk(image, box, 'solid')));
@@ -91,8 +100,6 @@ export async function readNames(
 
   const isRosterLanguage = (language: ForeignLanguage, memberIds?: readonly string[]): boolean =>
     roster.members.some(({ id, name }) => (memberIds?.includes(id) ?? true) && usesScript(name, language));
-  const getBestSpelling = ({ spellings }: Pick<NameCell, 'spellings'>): Spelling | undefined =>
-    maxBy(spellings, (spelling) => spelling.matchConfidence * 10 + getPlausibility(spelling, spellings));
 
   // First the scripts of the member whom the name resembles, or else of the whole roster.
   await readLanguages(cells, [FOREIGN_RENDERING], (cell, language) => {
@@ -104,16 +111,17 @@ export async function readNames(
   // Then the other scripts, for a new member's spelling. Cyrillic can pass for Latin.
   await readLanguages(cells, [FOREIGN_RENDERING], (cell, language) => {
     if (isRosterLanguage(language) || getNearMemberIds(cell).length > 0) return false;
-    const best = getBestSpelling(cell);
+    const [best] = cell.listRankedSpellings();
     if (best === undefined) return true;
-    if (best.language !== 'eng') return getPlausibility(best, cell.spellings) < MIN_FINAL_PLAUSIBILITY;
-    return language === 'ukr' || !hasRepeatedSpelling(cell.spellings);
+    if (best.language !== 'eng') return getPlausibility(best, cell.spellings, cell.isThin) < MIN_FINAL_PLAUSIBILITY;
+    return language === 'ukr' || cell.isThin || !hasRepeatedSpelling(cell.spellings);
   });
+  // Finally, more renderings in the most promising language.
   await readLanguages(cells, FURTHER_FOREIGN_RENDERINGS, (cell, language) => {
-    const bestForeignSpelling = getBestSpelling({
-      spellings: cell.spellings.filter((spelling) => spelling.language !== 'eng'),
-    });
-    return bestForeignSpelling?.language === language;
+    const best = cell.listRankedSpellings().find((spelling) => spelling.language !== 'eng');
+    return (
+      best?.language === language && (best.memberId !== null || getPlausibility(best, cell.spellings, cell.isThin) > 0)
+    );
   });
-  return cells.map(({ spellings }) => toScannedName(spellings));
+  return cells.map(toNameReading);
 }

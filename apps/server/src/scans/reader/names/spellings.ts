@@ -1,6 +1,5 @@
 import { getFoldedKey } from '@alliance/core/scans/nameFolding';
-import { MATCH_CONFIDENCES, type ScannedName } from '@alliance/core/scans/nameMatcher';
-import { CONFIDENCE_THRESHOLD } from '@alliance/core/scans/reading';
+
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { usesScript, type ForeignLanguage, type Language } from '../ocr/languages.ts';
@@ -44,15 +43,6 @@ export function spliceLatinEnds(foreignName: string, englishName: string, langua
   ];
 }
 
-export function isMatched(spellings: readonly Spelling[]): boolean {
-  const confidences = spellings.map(({ matchConfidence }) => matchConfidence);
-  // With a similar name on the roster, one reading can be the other member's by chance.
-  return (
-    confidences.some((confidence) => confidence >= MATCH_CONFIDENCES.exact) ||
-    confidences.filter((confidence) => confidence >= CONFIDENCE_THRESHOLD).length >= 2
-  );
-}
-
 /** English OCR returns different text for each rendering of another script, so a repeat indicates Latin letters. */
 export function hasRepeatedSpelling(spellings: readonly Spelling[]): boolean {
   const keys = spellings.map(({ name }) => getFoldedKey(name));
@@ -64,24 +54,26 @@ export function isClear(spellings: readonly Spelling[]): boolean {
   return hasRepeatedSpelling(spellings.filter(({ ocrConfidence }) => ocrConfidence >= MIN_CLEAR_CONFIDENCE));
 }
 
+/** Latin text reads as Cyrillic look-alikes: `kenmo` as `кепто`, `i` as `ї`. These letters have no Latin look-alike. */
+const DISTINCT_CYRILLIC_PATTERN = /^[^іїєґ]*[жийлфцчщъыэюя][^іїєґ]*$/iu;
+
 /** Estimates how probable `spelling` is without a roster. Every model returns confident nonsense for other scripts. */
-export function getPlausibility(spelling: Spelling, spellings: readonly Spelling[]): number {
+export function getPlausibility(spelling: Spelling, spellings: readonly Spelling[], isThin: boolean): number {
   const { name, language, ocrConfidence } = spelling;
   const key = getFoldedKey(name);
-  const isRepeated = spellings.some((other) => other !== spelling && getFoldedKey(other.name) === key);
-  const repeatBonus = isRepeated ? 0.2 : 0;
-  const symbolPenalty = /[^\p{L}\p{N} ]/u.test(name) ? 0.2 : 0;
-  if (language === 'eng') return 0.4 + ocrConfidence * 0.45 + repeatBonus - symbolPenalty;
+  const repeatCount = spellings.filter((other) => other !== spelling && getFoldedKey(other.name) === key).length;
+  const bonus = (repeatCount > 0 ? 0.2 : 0) + repeatCount * 0.01 - (/[^\p{L}\p{N} _]/u.test(name) ? 0.2 : 0);
+  if (language === 'eng') return (isThin ? 0.2 : 0.45) + ocrConfidence * 0.45 + bonus;
+  if (language === 'ukr' && !isThin && !DISTINCT_CYRILLIC_PATTERN.test(name)) return 0;
   const characters = Array.from(name);
   const scriptShare = characters.filter((character) => usesScript(character, language)).length / characters.length;
-  return ocrConfidence * (0.75 + 0.25 * scriptShare) + repeatBonus - symbolPenalty;
+  return ocrConfidence * (0.75 + 0.25 * scriptShare) + bonus;
 }
 
-export function toScannedName(spellings: readonly Spelling[]): ScannedName {
-  const rankedSpellings = sortBy(spellings, [
+/** `isThin` says that the name is printed in the fallback font, and so probably not in Latin letters. */
+export function rankSpellings(spellings: readonly Spelling[], isThin: boolean): Spelling[] {
+  return sortBy(spellings, [
     ({ matchConfidence }) => -matchConfidence,
-    (spelling) => -getPlausibility(spelling, spellings),
+    (spelling) => -getPlausibility(spelling, spellings, isThin),
   ]);
-  const [name = '', ...alternativeNames] = uniq(rankedSpellings.map((spelling) => spelling.name));
-  return { name, alternativeNames, tag: rankedSpellings.find(({ tag }) => tag !== null)?.tag ?? null };
 }

@@ -1,3 +1,5 @@
+import max from 'lodash/max.js';
+import min from 'lodash/min.js';
 import { cropPlane, type Plane } from './components.ts';
 import { INK_TEXT_HEIGHT } from './ink.ts';
 
@@ -59,13 +61,33 @@ export function cropLastWord(ink: Plane): Plane {
   return space === undefined ? ink : cropColumns(ink, (space.left + space.right) / 2);
 }
 
-/** Returns the column after the `]` of a line that starts with `[`, which is the next stroke as tall as that bracket. */
-export function findTagEnd(ink: Plane): number | undefined {
+/** Returns the column after the `]` of a line that starts with `[`: the stroke of equal height near `expectedColumn`. */
+export function findTagEnd(ink: Plane, expectedColumn: number): number | undefined {
   const columns = Array.from({ length: ink.width }, (_, x) => listInkRows(ink, x));
   const bracketHeight = Math.max(...columns.slice(0, INK_TEXT_HEIGHT / 2).map((rows) => rows.length));
   if (bracketHeight < INK_TEXT_HEIGHT * 0.7) return undefined;
   const stroke = listColumnRanges(ink.width, (x) => (columns[x]?.length ?? 0) >= bracketHeight * 0.91).find(
-    ({ left }) => left >= bracketHeight * 1.3 && left <= bracketHeight * 4.6,
+    ({ right }) => Math.abs(right - expectedColumn) <= expectedColumn * 0.22,
   );
   return stroke === undefined ? undefined : Math.min(ink.width - 1, stroke.right + 3);
+}
+
+/** Returns the ratio of width to height of the ink itself, without its margins. */
+export function getInkAspect(ink: Plane): number {
+  const columns = Array.from({ length: ink.width }, (_, x) => listInkRows(ink, x));
+  const rows = columns.flat();
+  if (rows.length === 0) return 0;
+  const width = columns.findLastIndex(({ length }) => length > 0) - columns.findIndex(({ length }) => length > 0) + 1;
+  return width / ((max(rows) ?? 0) - (min(rows) ?? 0) + 1);
+}
+
+/** Returns the mean stroke width of `ink` as a fraction of the line's height: twice its area over its perimeter. */
+export function getStrokeWeight({ data, width }: Plane): number {
+  let area = 0;
+  let perimeter = 0;
+  for (const [index, value] of data.entries()) {
+    area += value;
+    perimeter += Math.hypot(value - (data[index + 1] ?? value), value - (data[index + width] ?? value));
+  }
+  return perimeter === 0 ? 0 : (2 * area) / perimeter / INK_TEXT_HEIGHT;
 }
