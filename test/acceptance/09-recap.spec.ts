@@ -22,9 +22,8 @@ test('a member who is present in 2 of 3 events sees 67% and one "No record"', as
     notes: '',
     entries: [{ memberId: teammateId, category: 'damage', value: 1_500_000 }],
   });
-  const phone = await openPhone('freeLeader');
+  const phone = await openPhone('freeLeader', '/stats');
 
-  await phone.getTab('Stats').click();
   await phone.getTab('Recap').click();
 
   await expect(phone.getText('18 – 24 Jan')).toBeVisible();

@@ -41,7 +41,12 @@ export class PostgresRecordSource implements RecordSource {
 
   /** Lists the records of `table`, without those whose history date is before `historyStart`. */
   listSince<R extends StoredRecord>(table: Table<R>, historyStart: CalendarDate): Promise<R[]> {
-    return this.select(table, table.historyField ? [sql`${sql.ref(table.historyField)} >= ${historyStart}`] : []);
+    return this.select(table, getHistoryConditions(table, historyStart));
+  }
+
+  /** Like `listSince`, for the records whose `memberId` field is `memberId`. */
+  listOwnedSince<R extends StoredRecord>(table: Table<R>, memberId: string, historyStart: CalendarDate): Promise<R[]> {
+    return this.select(table, [sql`member_id = ${memberId}`, ...getHistoryConditions(table, historyStart)]);
   }
 
   /** Key order makes a snapshot compress well. */
@@ -53,4 +58,8 @@ export class PostgresRecordSource implements RecordSource {
     `.execute(this.database);
     return rows.map((row) => v.parse(table.schema, row));
   }
+}
+
+function getHistoryConditions({ historyField }: Table, historyStart: CalendarDate): RawBuilder<unknown>[] {
+  return historyField ? [sql`${sql.ref(historyField)} >= ${historyStart}`] : [];
 }

@@ -36,8 +36,11 @@ function readSnapshot({ database, clock }: ServerContext, caller: Caller, reques
       const source = new PostgresRecordSource(transaction, caller.allianceId);
       const changes: Change[] = [];
       for (const table of TABLES.filter(({ readers }) => readers !== 'server')) {
-        for (const fields of await source.listSince(table, historyStart))
-          changes.push({ table, fields, isDeleted: false });
+        // Other members' records would only be read to be filtered out, and they grow with the alliance's age.
+        const records = await (table.readers === 'owner'
+          ? source.listOwnedSince(table, cursor.memberId, historyStart)
+          : source.listSince(table, historyStart));
+        for (const fields of records) changes.push({ table, fields, isDeleted: false });
       }
       const serverTime = clock.getCurrentTime();
       return {

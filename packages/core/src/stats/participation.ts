@@ -17,12 +17,13 @@ export function isCountedFor(event: HeldEvent, member: Member): boolean {
 /** Counts each pair of an event and a member once. Pass one member for that member's own participation. */
 export function getParticipation(events: readonly HeldEvent[], members: readonly Member[]): Participation {
   let recordedCount = 0;
-  let heldCount = 0;
+  let unrecordedCount = 0;
   for (const event of events) {
     for (const member of members) {
       if (event.scoresByMemberId.has(member.id)) recordedCount += 1;
-      if (isCountedFor(event, member)) heldCount += 1;
+      else if (wasMemberBetween(member, event.startsAt, event.endsAt)) unrecordedCount += 1;
     }
   }
+  const heldCount = recordedCount + unrecordedCount;
   return { recordedCount, heldCount, ratio: heldCount === 0 ? null : recordedCount / heldCount };
 }

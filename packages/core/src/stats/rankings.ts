@@ -1,5 +1,7 @@
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
+import { exercises } from '../exercises/tables.ts';
+import type { ExerciseKind } from '../game/exercises.ts';
 import { listActiveMembers } from '../members/memberQueries.ts';
 import { powerSnapshots, type Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
@@ -46,6 +48,11 @@ export interface Ranking {
 export function listPeriodWeeks(context: StatsContext, period: RankingPeriod): CalendarDate[] {
   const lastWeek = period === 'thisWeek' ? getCurrentWeek(context) : getLastCompletedWeek(context);
   return listWeeks(lastWeek, WEEK_COUNTS_BY_PERIOD[period]);
+}
+
+/** An alliance fights one kind for weeks on end, so the latest is the one worth ranking first. */
+export function findLatestExerciseKind(view: RecordView): ExerciseKind | undefined {
+  return maxBy(view.list(exercises), ({ date }) => date)?.kind;
 }
 
 /** Ranks the active members over `weeks`, which are consecutive and oldest first. */

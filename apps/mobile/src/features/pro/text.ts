@@ -1,8 +1,8 @@
 export const proText = {
   title: 'Alliance Pro',
   seePro: 'See what Pro includes',
-  wholeAlliance: 'One subscription covers the whole alliance.',
-  leaderDecides: 'One subscription covers the whole alliance. Your R5 looks after it.',
+  wholeAlliance: 'One subscription covers everyone.',
+  leaderDecides: 'One subscription covers everyone. Your R5 looks after it.',
   included: 'What Pro includes',
   alsoIncluded: 'Also in Pro',
   alwaysFree: 'Always free',
@@ -11,8 +11,8 @@ export const proText = {
   keepsData: 'When Pro ends, nothing is deleted and everything can still be exported.',
   status: {
     active: 'Pro is active',
-    activeUntil: 'Every member of {{alliance}} has Pro until {{date}}.',
-    activeWithoutEnd: 'Every member of {{alliance}} has Pro.',
+    activeUntil: '{{alliance}} has Pro until {{date}}.',
+    activeWithoutEnd: '{{alliance}} has Pro.',
     ended: 'Pro has ended',
     endedOn: 'Pro for {{alliance}} ended on {{date}}.',
     free: 'Free plan',

@@ -12,12 +12,16 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { StackHeader } from '../../ui/headers.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { ScreenFrame, ScrollArea } from '../../ui/Screen.tsx';
 import { SectionedList } from '../../ui/SectionedList.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { ProGate } from '../pro/ProGate.tsx';
 import { MemberRow } from '../shared/MemberRow.tsx';
 import { formatMetricValue, formatPercent, formatSignedPercent } from './formatStats.ts';
@@ -68,19 +72,30 @@ const FallingMemberList = observer(function FallingMemberList(): ReactElement {
 });
 
 function FallingMemberRow({ member, declines }: FallingMember): ReactElement {
-  const lines = declines.map(({ metric, baselineValue, recentValue }) =>
-    t('stats.activity.decline', {
-      metric: t(`stats.metrics.${metric}`),
-      from: formatMetricValue(metric, baselineValue),
-      to: formatMetricValue(metric, recentValue),
-    }),
-  );
   return (
-    <MemberRow
-      member={member}
-      subtitle={lines.join('\n')}
-      trailing={declines[0] && <Chip label={formatSignedPercent(declines[0].ratio)} color="danger" />}
-      onPress={() => router.push(`/members/${member.id}`)}
-    />
+    <View>
+      <MemberRow member={member} onPress={() => router.push(`/members/${member.id}`)} />
+      <Column gap={spacing.small} style={styles.declines}>
+        {declines.map(({ metric, baselineValue, recentValue, ratio }) => (
+          <Row key={metric} accessible>
+            <Text variant="caption" color="textSecondary" style={styles.metricName}>
+              {t(`stats.metrics.${metric}`)}
+            </Text>
+            <Text variant="captionStrong">
+              {t('stats.activity.decline', {
+                from: formatMetricValue(metric, baselineValue),
+                to: formatMetricValue(metric, recentValue),
+              })}
+            </Text>
+            <Chip label={formatSignedPercent(ratio)} color="danger" />
+          </Row>
+        ))}
+      </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  declines: { paddingHorizontal: spacing.screen, paddingBottom: spacing.card },
+  metricName: { flex: 1 },
+});

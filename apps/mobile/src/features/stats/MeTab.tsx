@@ -10,6 +10,7 @@ import { t } from 'i18next';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { Button } from '../../ui/Button.tsx';
 import { RowGroup } from '../../ui/Card.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -32,14 +33,13 @@ interface WeeksProps {
 }
 
 export const MeTab = observer(function MeTab(): ReactElement {
-  const { ownMember } = useAlliance();
   const [metric, setMetric] = useState<StatMetric>('desert');
   const weeks = listWeeks(getCurrentWeek(useStatsContext()), CHART_WEEK_COUNT);
-  const hasOnlyTotalPower = ownMember.heroPower === null && ownMember.totalPower !== null;
+
   return (
     <ScrollArea>
       <WeeksGate weeks={weeks}>
-        <OwnChart metric={hasOnlyTotalPower ? 'totalPower' : 'heroPower'} weeks={weeks} />
+        <PowerChart weeks={weeks} />
         <LastWeekSection />
         <Section
           title={t('stats.me.byWeek')}
@@ -65,6 +65,25 @@ export const MeTab = observer(function MeTab(): ReactElement {
         </RowGroup>
       </Section>
     </ScrollArea>
+  );
+});
+
+const PowerChart = observer(function PowerChart({ weeks }: WeeksProps): ReactElement {
+  const { ownMember, isOfficer } = useAlliance();
+  const metric = ownMember.heroPower === null && ownMember.totalPower !== null ? 'totalPower' : 'heroPower';
+  const values = getMemberSeries(useStatsContext(), ownMember, metric, weeks);
+  const isEmpty = values.every((value) => value === null);
+  return (
+    <MetricChart
+      metric={metric}
+      weeks={weeks}
+      values={values}
+      emptyMessage={t(isOfficer ? 'stats.me.noPowerOfficer' : 'stats.me.noPowerMember')}
+    >
+      {isEmpty && isOfficer && (
+        <Button label={t('stats.me.enterPower')} onPress={() => router.push('/records/power')} />
+      )}
+    </MetricChart>
   );
 });
 

@@ -12,11 +12,12 @@ interface MetricChartProps {
   readonly metric: StatMetric;
   readonly weeks: readonly CalendarDate[];
   readonly values: WeeklySeries;
+  readonly emptyMessage?: string;
   readonly children?: ReactNode;
 }
 
 /** Power is a level, drawn as a line with its change. Every other metric is earned per week, and drawn as bars. */
-export function MetricChart({ metric, weeks, values, children }: MetricChartProps): ReactElement {
+export function MetricChart({ metric, weeks, values, emptyMessage, children }: MetricChartProps): ReactElement {
   const title = t(`stats.metrics.${metric}`);
   const change = isPowerMetric(metric) ? getSeriesChange(values) : null;
   const badge = change && (
@@ -34,6 +35,7 @@ export function MetricChart({ metric, weeks, values, children }: MetricChartProp
       maxValue={metric === 'participation' ? 1 : undefined}
       formatValue={(value) => formatMetricValue(metric, value)}
       badge={badge}
+      emptyMessage={emptyMessage}
     >
       {children}
     </WeeklyChart>

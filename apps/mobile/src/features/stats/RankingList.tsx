@@ -8,6 +8,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../ui/Card.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { ScrollArea } from '../../ui/Screen.tsx';
 import { SectionedList } from '../../ui/SectionedList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAlliance } from '../shell/contexts.ts';
@@ -33,10 +34,16 @@ export const RankingList = observer(function RankingList({ subject, weeks }: Ran
   const { ownMember, isOfficer } = useAlliance();
   const { standings, unrecordedMembers } = getRanking(useStatsContext(), subject, weeks);
   if (standings.length === 0) {
-    const hint = t(isOfficer ? 'stats.officerHint' : 'stats.memberHint');
-    const message = subject.type === 'growth' ? t('stats.rankings.emptyGrowth') : hint;
-    const empty = <EmptyState icon={ListOrdered} title={t('stats.rankings.emptyTitle')} message={message} />;
-    return <SectionedList sections={[]} getKey={getItemKey} renderItem={renderItem} empty={empty} />;
+    const messagesByType = {
+      power: t(isOfficer ? 'stats.officerHint' : 'stats.memberHint'),
+      growth: t('stats.rankings.emptyGrowth'),
+      sum: t('stats.rankings.emptyPeriod'),
+    };
+    return (
+      <ScrollArea>
+        <EmptyState icon={ListOrdered} title={t('stats.rankings.emptyTitle')} message={messagesByType[subject.type]} />
+      </ScrollArea>
+    );
   }
 
   function renderItem(item: RankingItem): ReactElement {
@@ -57,15 +64,11 @@ export const RankingList = observer(function RankingList({ subject, weeks }: Ran
           items: unrecordedMembers.map((member) => ({ member })),
         },
       ]}
-      getKey={getItemKey}
+      getKey={({ member }) => member.id}
       renderItem={renderItem}
     />
   );
 });
-
-function getItemKey({ member }: RankingItem): string {
-  return member.id;
-}
 
 function RankingItemRow({ member, standing, subject, weeks }: RankingItem & RankingListProps): ReactElement {
   if (!standing) {

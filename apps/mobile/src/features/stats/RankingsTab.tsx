@@ -1,4 +1,5 @@
 import {
+  findLatestExerciseKind,
   listPeriodWeeks,
   RANKING_PERIODS,
   type RankingPeriod,
@@ -46,12 +47,16 @@ const SUBJECTS_BY_BOARD: Record<Board, readonly [RankingSubject, ...RankingSubje
 
 export const RankingsTab = observer(function RankingsTab(): ReactElement {
   const [board, setBoard] = useState<Board>('power');
-  const [metric, setMetric] = useState<RankingSubject['metric']>('heroPower');
+  const [metric, setMetric] = useState<RankingSubject['metric']>();
+  const context = useStatsContext();
   const [period, setPeriod] = useState<RankingPeriod>('fourWeeks');
   const subjects = SUBJECTS_BY_BOARD[board];
-  const subject = subjects.find((candidate) => candidate.metric === metric) ?? subjects[0];
+  const subject =
+    subjects.find((candidate) => candidate.metric === metric) ??
+    subjects.find((candidate) => candidate.metric === findLatestExerciseKind(context.view)) ??
+    subjects[0];
   const hasPeriod = subject.type !== 'power';
-  const weeks = listPeriodWeeks(useStatsContext(), hasPeriod ? period : 'thisWeek');
+  const weeks = listPeriodWeeks(context, hasPeriod ? period : 'thisWeek');
   const boardOptions = BOARDS.map((value) => ({ value, label: t(`stats.rankings.boards.${value}`) }));
   return (
     <>

@@ -13,7 +13,7 @@ import { Logo } from '../../ui/Logo.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { useAlliance } from '../shell/contexts.ts';
-import { formatWeekRange, joinDetails } from './formatStats.ts';
+import { formatWeekRange } from './formatStats.ts';
 import { MemberContributionsCard, MemberEventsCard } from './MemberRecapCards.tsx';
 import { METRIC_STYLES } from './metricStyles.ts';
 import { ParticipationSummary } from './ParticipationSummary.tsx';
@@ -42,9 +42,8 @@ export const RecapPoster = observer(function RecapPoster({
         </Text>
         <Column gap={0}>
           <Text variant="title">{isOwn ? ownMember.name : allianceName}</Text>
-          <Text color="textSecondary">
-            {joinDetails([isOwn ? allianceName : null, formatWeekRange(week, { hasYear: true })])}
-          </Text>
+          {isOwn && <Text color="textSecondary">{allianceName}</Text>}
+          <Text color="textSecondary">{formatWeekRange(week, { hasYear: true })}</Text>
         </Column>
       </HeroCard>
       {isOwn ? <OwnPosterCards week={week} /> : <AlliancePosterCard week={week} />}

@@ -18,7 +18,7 @@ interface WeeklyChartProps extends Pick<WeeklyPlotProps, 'kind' | 'series' | 'ma
   /** Mondays, oldest first. */
   readonly weeks: readonly CalendarDate[];
   readonly formatValue?: (value: number) => string;
-  /** A chip beside the title. */
+  /** A chip beside the title of a single series. */
   readonly badge?: ReactNode;
   /** Says what to do when no week has a value. */
   readonly emptyMessage?: string;
@@ -46,6 +46,11 @@ export function WeeklyChart(props: WeeklyChartProps): ReactElement {
   const shownIndex = selectedIndex ?? latestIndex;
   const shownWeek = latestIndex < 0 ? undefined : weeks[shownIndex];
   const isComparison = series.length > 1;
+  const weekLabel = shownWeek && (
+    <Text variant="caption" color="textSecondary">
+      {t('stats.chart.weekOf', { date: formatDayAndMonth(shownWeek) })}
+    </Text>
+  );
 
   function formatReading(value: number | null | undefined): string {
     return typeof value === 'number' ? formatValue(value) : t('common.noRecord');
@@ -66,7 +71,7 @@ export function WeeklyChart(props: WeeklyChartProps): ReactElement {
           <Text role="heading" variant="label" color="textMuted">
             {title}
           </Text>
-          {badge}
+          {isComparison ? weekLabel : badge}
         </Row>
         {shownWeek && (
           <Row align="baseline" justify="space-between" wraps aria-live="polite">
@@ -85,9 +90,7 @@ export function WeeklyChart(props: WeeklyChartProps): ReactElement {
                 )}
               </Column>
             ))}
-            <Text variant="caption" color="textSecondary">
-              {t('stats.chart.weekOf', { date: formatDayAndMonth(shownWeek) })}
-            </Text>
+            {!isComparison && weekLabel}
           </Row>
         )}
       </Column>
