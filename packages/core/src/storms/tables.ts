@@ -65,7 +65,6 @@ const StandingAvailabilitySchema = v.object({
   startTime: v.string(),
   available: v.boolean(),
 });
-export type StandingAvailability = v.InferOutput<typeof StandingAvailabilitySchema>;
 
 /** A member's usual answer, which becomes a sign-up for each match of that Storm and start time. */
 export const standingAvailabilities = defineTable({

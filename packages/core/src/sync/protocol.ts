@@ -39,7 +39,6 @@ export const CommandRequestSchema = v.object({
   sequence: v.pipe(CounterSchema, v.minValue(1)),
   input: v.unknown(),
 });
-export type CommandRequest = v.InferOutput<typeof CommandRequestSchema>;
 
 /** The server validates records against their table; validating a snapshot again would dominate the first sync. */
 const RecordListSchema = v.custom<StoredRecord[]>(Array.isArray);
