@@ -15,6 +15,7 @@ await createDatabaseIfMissing();
 
 const fakes = createFakeServices();
 fakes.mailer.onMail = ({ to, text }) => console.log(`\nMail to ${to}: ${text}\n`);
+fakes.pushSender.onMessage = ({ title, body }) => console.log(`\nPush: ${title}. ${body}\n`);
 const { app, context } = await createServer({
   databaseUrl: DATABASE_URL,
   services: { ...fakes, clock: systemClock },

@@ -1,13 +1,16 @@
 import type { ServerServices } from '@alliance/server/serverContext';
 import { FakeMailer } from './FakeMailer.ts';
+import { FakePushSender } from './FakePushSender.ts';
 
 export interface FakeServices extends Omit<ServerServices, 'clock'> {
   readonly mailer: FakeMailer;
+  readonly pushSender: FakePushSender;
 }
 
 /** The stand-ins for outside services, shared by the dev server and the tests. */
 export function createFakeServices(): FakeServices {
   return {
     mailer: new FakeMailer(),
+    pushSender: new FakePushSender(),
   };
 }

@@ -5,6 +5,7 @@ const ConfigSchema = v.object(
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
     SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')),
     MAIL_FROM: v.pipe(v.string(), v.includes('@', 'must hold an e-mail address')),
+    EXPO_ACCESS_TOKEN: v.optional(v.string()),
     HOST: v.optional(v.string(), '0.0.0.0'),
     PORT: v.pipe(
       v.optional(v.string(), '3000'),

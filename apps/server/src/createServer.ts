@@ -16,6 +16,8 @@ import { JobQueue } from './jobs/JobQueue.ts';
 import { registerKudosReleaseJob } from './kudos/kudosReleaseJob.ts';
 import { registerKudosRoutes } from './kudos/kudosRoutes.ts';
 import { registerMemberRoutes } from './members/memberRoutes.ts';
+import { registerDeviceRoutes } from './notifications/devices.ts';
+import { registerPushJobs } from './notifications/pushJobs.ts';
 import type { ServerContext, ServerServices } from './serverContext.ts';
 import { registerSpreadsheetRoutes } from './spreadsheets/spreadsheetRoutes.ts';
 import { registerSocketRoute } from './sync/socketRoute.ts';
@@ -74,6 +76,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   });
   registerAuthRoutes(app, context);
   registerUserRoutes(app, context);
+  registerDeviceRoutes(app, context);
   registerAllianceRoutes(app, context);
   registerMemberRoutes(app, context);
   registerSyncRoutes(app, context);
@@ -81,6 +84,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerSpreadsheetRoutes(app, context);
   await registerSocketRoute(app, context, options.databaseUrl);
   await registerCleanUpJob(context);
+  await registerPushJobs(context);
   await registerKudosReleaseJob(context);
 
   return { app, context, routes };

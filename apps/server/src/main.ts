@@ -2,6 +2,7 @@ import { systemClock } from '@alliance/core/time/timestamp';
 import { readConfig } from './config.ts';
 import { createServer } from './createServer.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
+import { createExpoPushSender } from './notifications/expoPushSender.ts';
 
 const config = readConfig(process.env);
 const { app } = await createServer({
@@ -11,6 +12,7 @@ const { app } = await createServer({
   services: {
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushSender: createExpoPushSender({ accessToken: config.EXPO_ACCESS_TOKEN }),
   },
 });
 for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());

@@ -9,7 +9,7 @@ import {
   setThemeAlert,
 } from '@alliance/core/timers/timerCommands';
 import { TEST_START_TIME } from '../../support/TestServer.ts';
-import { createSelfOrOfficerCases, MEMBERS, OFFICERS, type PermissionCase } from '../permissionCase.ts';
+import { createSelfOrOfficerCases, MEMBERS, OFFICERS, SIGNED_IN, type PermissionCase } from '../permissionCase.ts';
 
 export default [
   { command: setResetTime, allowedRoles: OFFICERS, prepare: () => ({ resetTime: '03:00' }) },
@@ -30,4 +30,19 @@ export default [
     await leader.execute(logShield, { memberId, startsAt: TEST_START_TIME, durationHours: 8 });
     return { memberId, endedAt: TEST_START_TIME };
   }),
+  {
+    route: 'PUT /users/:userId/push-token',
+    variant: 'own',
+    allowedRoles: SIGNED_IN,
+    prepare: ({ caller }) => ({
+      path: `/users/${caller.id}/push-token`,
+      body: { pushToken: `ExponentPushToken[${caller.id}]` },
+    }),
+  },
+  {
+    route: 'PUT /users/:userId/push-token',
+    variant: 'of another user',
+    allowedRoles: [],
+    prepare: ({ leader }) => ({ path: `/users/${leader.id}/push-token`, body: { pushToken: null } }),
+  },
 ] satisfies PermissionCase[];

@@ -6,7 +6,7 @@ import { IdSchema } from '@alliance/core/records/id';
 import { parseInput, Refusal } from '@alliance/core/records/refusal';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
-import { authenticateRequest } from '../auth/sessions.ts';
+import { authenticateRequest, type ActiveSession } from '../auth/sessions.ts';
 import { createRateLimit } from '../http/rateLimit.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { writeAlliance } from '../sync/writeAlliance.ts';
@@ -16,10 +16,14 @@ import { getAccount } from './getAccount.ts';
 const UserParamsSchema = v.object({ userId: IdSchema });
 
 /** Authenticates a request to `/users/:userId/…`. Another user's id is answered as if it did not exist. */
+export async function getOwnSession(context: ServerContext, request: FastifyRequest): Promise<ActiveSession> {
+  const session = await authenticateRequest(context, request);
+  if (parseInput(UserParamsSchema, request.params).userId !== session.userId) throw new Refusal('notFound');
+  return session;
+}
+
 export async function getOwnUserId(context: ServerContext, request: FastifyRequest): Promise<string> {
-  const { userId } = await authenticateRequest(context, request);
-  if (parseInput(UserParamsSchema, request.params).userId !== userId) throw new Refusal('notFound');
-  return userId;
+  return (await getOwnSession(context, request)).userId;
 }
 
 export function registerUserRoutes(app: FastifyInstance, context: ServerContext): void {

@@ -2,6 +2,7 @@ import type { CodePurpose } from '@alliance/core/accounts/schemas';
 import type { AllianceProfile, JoinRequest } from '@alliance/core/alliance/tables';
 import type { Member } from '@alliance/core/members/tables';
 import type { RefusalData } from '@alliance/core/records/refusal';
+import type { StormMatch } from '@alliance/core/storms/tables';
 import type { EncodedChanges } from '@alliance/core/sync/protocol';
 import type { ColumnType, Generated } from 'kysely';
 
@@ -11,7 +12,8 @@ type RecordRow<TRecord> = TRecord & { allianceId: string };
 /** The tables that the server queries by name. */
 export interface DatabaseSchema {
   users: { id: string; email: string; passwordHash: string; createdAt: string };
-  sessions: { tokenHash: string; userId: string; createdAt: string; expiresAt: string };
+  sessions: { tokenHash: string; userId: string; createdAt: string; expiresAt: string; pushToken: string | null };
+  pushTickets: { id: string; pushToken: string; createdAt: string };
   emailCodes: { email: string; purpose: CodePurpose; codeHash: string; attemptCount: number; expiresAt: string };
   rateLimits: { key: string; points: number; expire: number | null };
   alliances: { id: string; epoch: Generated<string>; version: Generated<number> };
@@ -37,4 +39,6 @@ export interface DatabaseSchema {
   joinRequests: RecordRow<JoinRequest>;
   members: RecordRow<Member>;
   pendingKudos: RecordRow<{ week: string; isDelivered: boolean }>;
+  signupReminders: RecordRow<{ matchId: string; signupClosesAt: string }>;
+  stormMatches: RecordRow<StormMatch>;
 }

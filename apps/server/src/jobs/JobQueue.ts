@@ -6,9 +6,9 @@ import type { Database } from '../database/database.ts';
 
 const RETRY_OPTIONS = { retryLimit: 5, retryDelay: 5, retryBackoff: true };
 
-export interface EventJob {
+interface EventJob<TType> {
   readonly allianceId: string;
-  readonly event: AllianceEvent;
+  readonly event: Extract<AllianceEvent, { type: TType }>;
 }
 
 /** Background work on pg-boss. A handler that throws is retried, so it must be safe to run twice. */
@@ -31,17 +31,27 @@ export class JobQueue {
     return this.boss.stop();
   }
 
-  /** Runs `handle` for each committed event whose type is in `eventTypes`. */
-  async subscribe(
+  /** Runs `handle` for each job of a new queue, and returns the function that enqueues one. */
+  async createQueue<TData extends object>(
     queueName: string,
-    eventTypes: readonly AllianceEvent['type'][],
-    handle: (job: EventJob) => Promise<void>,
-  ): Promise<void> {
+    handle: (data: TData) => Promise<void>,
+  ): Promise<(data: TData, delaySeconds: number) => Promise<void>> {
     await this.boss.createQueue(queueName, RETRY_OPTIONS);
-    this.eventTypesByQueueName.set(queueName, eventTypes);
-    await this.boss.work<EventJob>(queueName, async (jobs) => {
+    // Without bursts, a worker handles one job per polling interval of two seconds.
+    await this.boss.work<TData>(queueName, { burstWhenBatchFull: true }, async (jobs) => {
       for (const job of jobs) await handle(job.data);
     });
+    return async (data, delaySeconds) => void (await this.boss.send(queueName, data, { startAfter: delaySeconds }));
+  }
+
+  /** Runs `handle` for each committed event whose type is in `eventTypes`. */
+  async subscribe<TType extends AllianceEvent['type']>(
+    queueName: string,
+    eventTypes: readonly TType[],
+    handle: (job: EventJob<TType>) => Promise<void>,
+  ): Promise<void> {
+    await this.createQueue(queueName, handle);
+    this.eventTypesByQueueName.set(queueName, eventTypes);
   }
 
   /** Runs `handle` on one of the server processes at each time that the UTC `cron` expression names. */

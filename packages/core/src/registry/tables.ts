@@ -10,7 +10,7 @@ import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
-import { rosterSlots, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
+import { rosterSlots, signupReminders, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
 import { phaseAlerts, themeCorrections } from '../timers/tables.ts';
 import { trainDays, trainSettings, trainTallies, trainVotes } from '../train/tables.ts';
 
@@ -44,6 +44,7 @@ export const TABLES: readonly Table[] = [
   scores,
   shieldReminders,
   shields,
+  signupReminders,
   signups,
   standingAvailabilities,
   stormMatches,

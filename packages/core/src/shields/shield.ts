@@ -6,6 +6,7 @@ import { shieldReminders, shields, type Shield } from './tables.ts';
 /** The shields that the game sells. */
 export const STANDARD_DURATION_HOURS = [8, 12, 24] as const;
 const MAX_DURATION_HOURS = 72;
+export const REMINDER_MINUTE_OPTIONS = [15, 30, 60, 120] as const;
 const DEFAULT_REMINDER_MINUTES = 60;
 /** A shield with less time left than this is `expiring`. */
 const EXPIRING_MINUTES = 180;
@@ -42,6 +43,10 @@ export function getShieldStatus(view: RecordView, memberId: string, currentTime:
   const state = endsAt <= addMinutes(currentTime, EXPIRING_MINUTES) ? 'expiring' : 'covered';
   const fraction = getMillisecondsBetween(currentTime, endsAt) / getMillisecondsBetween(shield.startsAt, endsAt);
   return { shield, state, endsAt, remainingFraction: Math.min(1, fraction) };
+}
+
+export function isShieldRunning(status: ShieldStatus | undefined): boolean {
+  return status !== undefined && status.state !== 'expired';
 }
 
 export function getReminderMinutes(view: RecordView, memberId: string): number {

@@ -10,12 +10,22 @@ import type { Table } from '../records/table.ts';
 import { scores } from '../scores/tables.ts';
 import { getGameWeek } from '../time/gameTime.ts';
 import { TimestampSchema } from '../time/timestamp.ts';
+import { skipImminentSignupReminder } from './signupReminders.ts';
 import { applyStandingAvailability } from './signupWrites.ts';
-import { rosterSlots, signups, stormMatches, StormTypeSchema, TeamSchema, type StormMatch } from './tables.ts';
+import {
+  rosterSlots,
+  signupReminders,
+  signups,
+  stormMatches,
+  StormTypeSchema,
+  TeamSchema,
+  type StormMatch,
+} from './tables.ts';
 
 /** The tables whose records belong to one match and repeat its `week`, each with the field that holds the match id. */
 const MATCH_CHILD_TABLES: readonly { table: Table; field: string }[] = [
   { table: signups, field: 'matchId' },
+  { table: signupReminders, field: 'matchId' },
   { table: rosterSlots, field: 'matchId' },
   { table: battlePlans, field: 'matchId' },
   { table: planAssignments, field: 'matchId' },
@@ -78,6 +88,7 @@ export async function startSignups(context: WriteContext, match: StormMatch): Pr
   const openMatch: StormMatch = { ...match, preparation: 'signup', signupClosesAt };
   context.records.put(stormMatches, openMatch);
   await applyStandingAvailability(context, openMatch);
+  skipImminentSignupReminder(context, openMatch);
   context.emit({ type: 'signupsOpened', matchId: match.id });
 }
 

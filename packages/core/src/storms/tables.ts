@@ -93,3 +93,13 @@ export const rosterSlots = defineTable({
   readers: 'alliance',
   historyField: 'week',
 });
+
+/** The deadline of a match for which no further sign-up reminder is sent. */
+export const signupReminders = defineTable({
+  name: 'signupReminders',
+  schema: v.object({ matchId: v.string(), signupClosesAt: v.string(), week: v.string() }),
+  keyFields: ['matchId'],
+  indexFields: ['matchId'],
+  readers: 'alliance',
+  historyField: 'week',
+});
