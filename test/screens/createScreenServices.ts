@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Services } from '@alliance/mobile/services';
 import { NativeDateTimePicker } from '../../apps/mobile/src/native/NativeDateTimePicker.tsx';
+import { FakeNotifications } from '../support/FakeNotifications.ts';
 import { createNodeSqlDatabase } from '../support/nodeSqlDatabase.ts';
 
 /** Real SQLite, HTTP and WebSocket, and spies for the rest of the device. */
@@ -26,6 +27,7 @@ export function createScreenServices(): Services {
     pickFile: async () => null,
     playHaptic: jest.fn(),
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), shareView: jest.fn() },
+    notifications: new FakeNotifications(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

@@ -1,6 +1,7 @@
 import type { Timestamp } from '@alliance/core/time/timestamp';
 import { createContext, use, type ComponentRef, type ComponentType, type RefObject } from 'react';
 import type { View } from 'react-native';
+import type { DeviceNotifications } from './features/notifications/deviceNotifications.ts';
 import type { SyncServices } from './sync/syncServices.ts';
 
 export interface Toast {
@@ -44,6 +45,7 @@ export interface Services extends SyncServices {
   readonly pickFile: () => Promise<PickedFile | null>;
   readonly playHaptic: (kind: 'selection' | 'success') => void;
   readonly sharing: Sharing;
+  readonly notifications: DeviceNotifications;
   readonly DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

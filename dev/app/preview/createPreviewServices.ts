@@ -3,6 +3,7 @@ import { showToast } from '@alliance/mobile/native/feedback';
 import type { Services } from '@alliance/mobile/services';
 import { openBrowserDatabase } from './browserDatabase.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
+import { createBrowserNotifications } from './browserNotifications.ts';
 import { browserSharing } from './browserSharing.ts';
 import { pickBrowserFile } from './pickBrowserFile.ts';
 
@@ -34,6 +35,7 @@ export async function createPreviewServices(): Promise<Services> {
     pickFile: pickBrowserFile,
     playHaptic: () => {},
     sharing: browserSharing,
+    notifications: createBrowserNotifications(deviceId),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -7,6 +7,7 @@ import { goalText } from '../features/goal/text.ts';
 import { hubText } from '../features/hub/text.ts';
 import { kudosText } from '../features/kudos/text.ts';
 import { membersText } from '../features/members/text.ts';
+import { notificationsText } from '../features/notifications/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { resultsText } from '../features/results/text.ts';
@@ -18,10 +19,12 @@ import { importsText } from '../features/imports/text.ts';
 import { recordsText } from '../features/records/text.ts';
 import { rosterText } from '../features/roster/text.ts';
 import { shellText } from '../features/shell/text.ts';
+import { shieldsText } from '../features/shields/text.ts';
 import { statsText } from '../features/stats/text.ts';
 import { signupsText } from '../features/signups/text.ts';
 import { stormsText } from '../features/storms/text.ts';
 import { timeOffText } from '../features/timeOff/text.ts';
+import { timersText } from '../features/timers/text.ts';
 import { trainText } from '../features/train/text.ts';
 import { commandText } from './commandText.ts';
 import { commonText, timeText, timeZonesText } from './commonText.ts';
@@ -42,6 +45,7 @@ export const translation = {
   imports: importsText,
   kudos: kudosText,
   members: membersText,
+  notifications: notificationsText,
   onboarding: onboardingText,
   plans: plansText,
   pro: proText,
@@ -52,11 +56,13 @@ export const translation = {
   scores: scoresText,
   settings: settingsText,
   shell: shellText,
+  shields: shieldsText,
   signups: signupsText,
   stats: statsText,
   storms: stormsText,
   time: timeText,
   timeOff: timeOffText,
+  timers: timersText,
   timeZones: timeZonesText,
   train: trainText,
   validation: validationText,

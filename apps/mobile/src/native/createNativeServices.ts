@@ -6,6 +6,7 @@ import { subscribeToConnectivity } from './connectivity.ts';
 import { playHaptic, showToast } from './feedback.ts';
 import { keychain } from './keychain.ts';
 import { NativeDateTimePicker } from './NativeDateTimePicker.tsx';
+import { createNativeNotifications } from './notifications.ts';
 import { pickFile } from './pickFile.ts';
 import { sharing } from './sharing.ts';
 import { openSqliteDatabase } from './sqliteDatabase.ts';
@@ -28,6 +29,7 @@ export function createNativeServices(apiUrl: string): Services {
     pickFile,
     playHaptic,
     sharing,
+    notifications: createNativeNotifications(),
     DateTimePicker: NativeDateTimePicker,
   };
 }

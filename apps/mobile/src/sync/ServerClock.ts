@@ -27,6 +27,11 @@ export class ServerClock implements Clock {
     return toTimestamp(Date.parse(this.deviceClock.getCurrentTime()) + this.offsetMilliseconds);
   }
 
+  /** Returns what the device's own clock reads at the server time `timestamp`. */
+  toDeviceTime(timestamp: Timestamp): Timestamp {
+    return toTimestamp(Date.parse(timestamp) - this.offsetMilliseconds);
+  }
+
   /** Returns the current time, and re-runs the calling observer at each full minute. */
   observeMinute(): Timestamp {
     this.minuteTicker.atom.reportObserved();

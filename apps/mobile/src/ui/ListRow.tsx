@@ -64,19 +64,21 @@ export function ListRow(props: ListRowProps): ReactElement {
   );
 }
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'trailing' | 'isDisabled'> {
+  /** For screen readers, when `title` alone does not identify the switch. */
+  readonly switchLabel?: string;
   readonly value: boolean;
   readonly onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ value, onChange, isDisabled, switchLabel, ...rowProps }: SwitchRowProps): ReactElement {
   const trackColor = { false: colors.border, true: colors.accent };
   return (
     <ListRow
       {...rowProps}
       action={
         <Switch
-          aria-label={rowProps.title}
+          aria-label={switchLabel ?? rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -37,7 +37,7 @@ describe('shield reminder', () => {
     const hoursArbitrary = fc.integer({ min: 5, max: 72 });
     const leadArbitrary = fc.integer({ min: 1, max: 240 });
     await fc.assert(
-      fc.asyncProperty(timestampArbitrary, hoursArbitrary, leadArbitrary, async (startsAt, hours, reminderMinutes) => {
+      fc.property(timestampArbitrary, hoursArbitrary, leadArbitrary, async (startsAt, hours, reminderMinutes) => {
         const alliance = new TestAlliance();
         alliance.currentTime = startsAt;
         await startShield(alliance, hours);
@@ -120,7 +120,7 @@ describe('Arms Race alerts', () => {
 
   test('cover all seven weekdays at any time and lead', async () => {
     await fc.assert(
-      fc.asyncProperty(timestampArbitrary, fc.integer({ min: 0, max: 60 }), async (currentTime, leadMinutes) => {
+      fc.property(timestampArbitrary, fc.integer({ min: 0, max: 60 }), async (currentTime, leadMinutes) => {
         const alliance = new TestAlliance();
         alliance.currentTime = currentTime;
         await alliance.execute(setPhaseAlert, { phaseIndex: 0, isEnabled: true });

@@ -8,8 +8,8 @@ import { addDays, DateSchema, getDaysBetween, getWeekdayIndex, getWeekStart } fr
 const dateArbitrary = timestampArbitrary.map((timestamp) => timestamp.slice(0, 10));
 const dayCountArbitrary = fc.integer({ min: -800, max: 800 });
 
-test('adds days as Temporal does', () => {
-  fc.assert(
+test('adds days as Temporal does', async () => {
+  await fc.assert(
     fc.property(dateArbitrary, dayCountArbitrary, (date, days) => {
       expect(addDays(date, days)).toBe(Temporal.PlainDate.from(date).add({ days }).toString());
     }),
@@ -17,8 +17,8 @@ test('adds days as Temporal does', () => {
   );
 });
 
-test('counts the days that addDays added', () => {
-  fc.assert(
+test('counts the days that addDays added', async () => {
+  await fc.assert(
     fc.property(dateArbitrary, dayCountArbitrary, (date, dayCount) => {
       expect(getDaysBetween(date, addDays(date, dayCount))).toBe(dayCount);
     }),
@@ -26,8 +26,8 @@ test('counts the days that addDays added', () => {
   );
 });
 
-test('starts a week on the latest Monday', () => {
-  fc.assert(
+test('starts a week on the latest Monday', async () => {
+  await fc.assert(
     fc.property(dateArbitrary, (date) => {
       expect(Temporal.PlainDate.from(getWeekStart(date)).dayOfWeek).toBe(1);
       expect(getDaysBetween(getWeekStart(date), date)).toBe(getWeekdayIndex(date));

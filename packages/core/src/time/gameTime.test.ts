@@ -5,8 +5,8 @@ import { addDays } from './calendar.ts';
 import { DEFAULT_RESET_TIME, getGameDay, getGameTimestamp, getGameWeek, getServerTime } from './gameTime.ts';
 import { getZonedDateTime, SERVER_TIME_ZONE } from './timeZone.ts';
 
-test('equals the wall clock of UTC−2 at the default reset', () => {
-  fc.assert(
+test('equals the wall clock of UTC−2 at the default reset', async () => {
+  await fc.assert(
     fc.property(timestampArbitrary, (timestamp) => {
       expect({
         date: getGameDay(timestamp, DEFAULT_RESET_TIME),
@@ -17,8 +17,8 @@ test('equals the wall clock of UTC−2 at the default reset', () => {
   );
 });
 
-test('places an instant between the reset of its game day and the next', () => {
-  fc.assert(
+test('places an instant between the reset of its game day and the next', async () => {
+  await fc.assert(
     fc.property(timestampArbitrary, timeOfDayArbitrary, (timestamp, resetTime) => {
       const gameDay = getGameDay(timestamp, resetTime);
       const resetAt = getGameTimestamp(gameDay, '00:00', resetTime);
@@ -31,8 +31,8 @@ test('places an instant between the reset of its game day and the next', () => {
   );
 });
 
-test('converts game day and server time back to the same minute', () => {
-  fc.assert(
+test('converts game day and server time back to the same minute', async () => {
+  await fc.assert(
     fc.property(timestampArbitrary, timeOfDayArbitrary, (timestamp, resetTime) => {
       const result = getGameTimestamp(getGameDay(timestamp, resetTime), getServerTime(timestamp, resetTime), resetTime);
 

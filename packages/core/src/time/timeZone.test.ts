@@ -26,8 +26,8 @@ const zonedInstantArbitrary = fc.oneof(
     .map(([[timeZone, changesAt], minuteCount]) => ({ timeZone, timestamp: addMinutes(changesAt, minuteCount) })),
 );
 
-test('reads the wall clock as Intl does', () => {
-  fc.assert(
+test('reads the wall clock as Intl does', async () => {
+  await fc.assert(
     fc.property(zonedInstantArbitrary, ({ timeZone, timestamp }) => {
       const { date, time } = getZonedDateTime(timestamp, timeZone);
 
@@ -37,8 +37,8 @@ test('reads the wall clock as Intl does', () => {
   );
 });
 
-test('converts a wall clock time to its first occurrence', () => {
-  fc.assert(
+test('converts a wall clock time to its first occurrence', async () => {
+  await fc.assert(
     fc.property(zonedInstantArbitrary, ({ timeZone, timestamp }) => {
       const wallClock = getZonedDateTime(timestamp, timeZone);
 

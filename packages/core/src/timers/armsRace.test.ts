@@ -27,7 +27,7 @@ describe('phase', () => {
 
   test('is floor(hoursSinceReset / 4) mod 6 for any reset time', async () => {
     await fc.assert(
-      fc.asyncProperty(timestampArbitrary, timeOfDayArbitrary, async (timestamp, resetTime) => {
+      fc.property(timestampArbitrary, timeOfDayArbitrary, async (timestamp, resetTime) => {
         const alliance = new TestAlliance();
         await alliance.execute(setResetTime, { resetTime });
         const hoursSinceReset = (Date.parse(timestamp) - Date.parse(`2020-01-01T${resetTime}Z`)) / 3_600_000;
@@ -38,9 +38,9 @@ describe('phase', () => {
     );
   });
 
-  test('is followed by the upcoming phases without a gap', () => {
+  test('is followed by the upcoming phases without a gap', async () => {
     const { view } = new TestAlliance();
-    fc.assert(
+    await fc.assert(
       fc.property(timestampArbitrary, (timestamp) => {
         const phases = [getPhase(view, timestamp), ...listUpcomingPhases(view, timestamp, 1)];
 

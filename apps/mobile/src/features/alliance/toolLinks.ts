@@ -7,6 +7,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Heart from 'lucide-react-native/icons/heart';
 import Share from 'lucide-react-native/icons/share';
+import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
 import TrainFront from 'lucide-react-native/icons/train-front';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -32,6 +33,7 @@ export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('records.titles.vs'), icon: Trophy, color: 'success', href: '/records/vs' },
   { getLabel: () => t('records.titles.donations'), icon: HandCoins, color: 'shield', href: '/records/donations' },
   { getLabel: () => t('timeOff.title'), icon: CalendarOff, color: 'desert', href: '/time-off' },
+  { getLabel: () => t('shields.title'), icon: Shield, color: 'shield', href: '/shields' },
   { getLabel: () => t('settings.title'), icon: CircleUserRound, color: 'textSecondary', href: '/settings' },
 ];
 

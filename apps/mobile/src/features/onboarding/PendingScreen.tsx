@@ -10,6 +10,7 @@ import { useDialogs } from '../../ui/dialogs.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { PermissionOffer } from '../notifications/PermissionBanner.tsx';
 import { ErrorBanner } from '../shared/ErrorBanner.tsx';
 import { useRequest } from '../shared/useRequest.ts';
 import { useSession } from '../shell/contexts.ts';
@@ -69,6 +70,7 @@ export const PendingScreen = observer(function PendingScreen(): ReactElement | n
           <Chip label={t('onboarding.pending.status')} color="accent" />
         </Row>
       </EmptyState>
+      <PermissionOffer message={t('notifications.approvalOffer')} />
       <ErrorBanner message={errorMessage} />
       <Button
         label={t('onboarding.pending.withdraw')}

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { t } from 'i18next';
+import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import { observer } from 'mobx-react-lite';
@@ -31,6 +32,14 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           subtitle={t('settings.rankInAlliance', { rank: ownMember.rank, allianceName: profile.name })}
           leading={<Avatar name={ownMember.name} size={56} />}
           onPress={() => router.push(`/members/${ownMember.id}`)}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title={t('notifications.title')}
+          subtitle={t('notifications.summary')}
+          leading={<IconTile icon={Bell} />}
+          onPress={() => router.push('/settings/alerts')}
         />
       </RowGroup>
       <Section title={t('settings.account')}>

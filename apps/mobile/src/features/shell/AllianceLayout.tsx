@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { TabHeader } from '../../ui/headers.tsx';
 import { Screen, ScreenDefaultsContext } from '../../ui/Screen.tsx';
 import { Skeleton } from '../../ui/Skeleton.tsx';
+import { TappedNotificationOpener } from '../notifications/NotificationProvider.tsx';
 import { AllianceContext, useSession } from './contexts.ts';
 import { STACK_OPTIONS } from './stackOptions.ts';
 import { SyncBanner } from './SyncBanner.tsx';
@@ -28,6 +29,7 @@ function AllianceStack({ alliance }: { readonly alliance: AllianceStore }): Reac
     <AllianceContext value={alliance}>
       <ScreenDefaultsContext value={screenDefaults}>
         <Stack screenOptions={STACK_OPTIONS} />
+        <TappedNotificationOpener />
       </ScreenDefaultsContext>
     </AllianceContext>
   );

@@ -10,6 +10,7 @@ import { SessionStore } from '../../sync/SessionStore.ts';
 import { DialogHost } from '../../ui/dialogs.tsx';
 import { colors } from '../../ui/theme.ts';
 import { useAppFonts } from '../../ui/useAppFonts.ts';
+import { NotificationProvider } from '../notifications/NotificationProvider.tsx';
 import { SessionContext } from './contexts.ts';
 import { createNoticeToast } from './noticeToast.ts';
 import { STACK_OPTIONS } from './stackOptions.ts';
@@ -53,22 +54,24 @@ export const RootLayout = observer(function RootLayout(): ReactElement | null {
         <ThemeProvider value={NAVIGATION_THEME}>
           <SessionContext value={session}>
             <StatusBar style="light" />
-            <DialogHost>
-              <Stack screenOptions={STACK_OPTIONS}>
-                <Stack.Protected guard={status === 'active'}>
-                  <Stack.Screen name="(alliance)" />
-                </Stack.Protected>
-                <Stack.Protected guard={status === 'signedOut'}>
-                  <Stack.Screen name="(signedOut)" />
-                </Stack.Protected>
-                <Stack.Protected guard={status === 'withoutAlliance'}>
-                  <Stack.Screen name="(withoutAlliance)" />
-                </Stack.Protected>
-                <Stack.Protected guard={status === 'pending'}>
-                  <Stack.Screen name="pending" />
-                </Stack.Protected>
-              </Stack>
-            </DialogHost>
+            <NotificationProvider>
+              <DialogHost>
+                <Stack screenOptions={STACK_OPTIONS}>
+                  <Stack.Protected guard={status === 'active'}>
+                    <Stack.Screen name="(alliance)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={status === 'signedOut'}>
+                    <Stack.Screen name="(signedOut)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={status === 'withoutAlliance'}>
+                    <Stack.Screen name="(withoutAlliance)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={status === 'pending'}>
+                    <Stack.Screen name="pending" />
+                  </Stack.Protected>
+                </Stack>
+              </DialogHost>
+            </NotificationProvider>
           </SessionContext>
         </ThemeProvider>
       </KeyboardProvider>

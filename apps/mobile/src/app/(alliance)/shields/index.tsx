@@ -1,0 +1,1 @@
+export { ShieldsScreen as default } from '../../../features/shields/ShieldsScreen.tsx';

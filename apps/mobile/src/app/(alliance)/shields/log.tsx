@@ -1,0 +1,1 @@
+export { LogShieldScreen as default } from '../../../features/shields/LogShieldScreen.tsx';
