@@ -44,7 +44,7 @@ test('an officer logs a shield with an earlier start for a member', async ({ ope
   const { id: memberId } = await demo.getMember('Pim');
   const phone = await openPhone('officer', `/shields/log?memberId=${memberId}`);
 
-  await phone.getField('Hours').fill('10');
+  await phone.getField('Or any number of hours').fill('10');
   await phone.page.getByRole('radio', { name: '2h ago' }).click();
   await phone.getButton('Log shield').click();
 

@@ -33,13 +33,13 @@ test('a first shield', async ({ openPhone, server }) => {
   await phone.getButton('Custom duration').click();
   await phone.page.getByRole('radio', { name: '4h ago' }).click();
   await phone.capture('shields-form');
-  await phone.getField('Hours').fill('3');
+  await phone.getField('Or any number of hours').fill('3');
   await phone.getButton('Log shield').click();
   await expect(phone.getText(/would have dropped already/)).toBeVisible();
   await phone.capture('shields-form-error');
 
   await phone.setOffline(true);
-  await phone.getField('Hours').fill('6');
+  await phone.getField('Or any number of hours').fill('6');
   await phone.getButton('Log shield').click();
   await expect(phone.getText('Pending')).toBeVisible();
   await phone.capture('shields-pending-and-denied');

@@ -8,7 +8,7 @@ test('timers and their settings', async ({ openPhone }) => {
   await phone.capture('timers-current');
 
   await phone.getField('Drone Boost').click();
-  await phone.getText(/^A phase alert comes/).scrollIntoViewIfNeeded();
+  await phone.getText('Next phases').evaluate((heading) => heading.scrollIntoView());
   await phone.capture('timers-phase-alerts');
   await phone.getButton('Reset and themes').scrollIntoViewIfNeeded();
   await phone.capture('timers-theme-alerts');
@@ -44,7 +44,8 @@ test('timers without permission, offline and for a member', async ({ openPhone }
   await phone.capture('timers-settings-no-permission');
 });
 
-test('alert settings', async ({ openPhone }) => {
+test('alert settings', async ({ openPhone, server }) => {
+  server.clock.setTime('2027-01-15T18:46:00.000Z');
   const phone = await openPhone('officer', '/settings');
   await phone.getButton('Alerts').click();
   await phone.getField('Arms Race').click();
@@ -56,4 +57,16 @@ test('alert settings', async ({ openPhone }) => {
   await phone.openLink('/timers');
   await expect(phone.getButton('Turn on')).toBeVisible();
   await phone.capture('timers-muted');
+  await phone.getButton('Turn on').click();
+  await setNotificationPermission(phone, 'granted');
+  await expect(phone.getButton(/Turn on|Allow/)).toBeHidden();
+  await expect(phone.getText('Counts for VS too')).toBeVisible();
+  await phone.capture('timers-counts-for-vs');
+});
+
+test('the offer to an applicant', async ({ openPhone }) => {
+  const phone = await openPhone('pending');
+  await setNotificationPermission(phone, 'undetermined');
+  await expect(phone.getText('Get an alert when an officer lets you in.')).toBeVisible();
+  await phone.capture('alerts-applicant');
 });

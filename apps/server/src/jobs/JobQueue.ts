@@ -41,7 +41,9 @@ export class JobQueue {
     await this.boss.work<TData>(queueName, { burstWhenBatchFull: true }, async (jobs) => {
       for (const job of jobs) await handle(job.data);
     });
-    return async (data, delaySeconds) => void (await this.boss.send(queueName, data, { startAfter: delaySeconds }));
+    return async (data, delaySeconds) => {
+      await this.boss.send(queueName, data, { startAfter: delaySeconds });
+    };
   }
 
   /** Runs `handle` for each committed event whose type is in `eventTypes`. */

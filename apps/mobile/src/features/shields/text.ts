@@ -34,7 +34,7 @@ export const shieldsText = {
   form: {
     forMember: 'For {{name}}',
     duration: 'Duration',
-    hours: 'Hours',
+    hours: 'Or any number of hours',
     start: 'Started',
     exactStart: 'Exact start',
     now: 'Just now',
@@ -54,7 +54,7 @@ export const shieldsText = {
     footnote: 'Game days, from reset to reset. Saturday, Enemy Buster, is marked for you.',
     upcoming: 'Buster day starts {{time}}.',
     running: 'Buster day is on until {{time}}.',
-    covered: '{{day}} Your shield covers it. Attacking or scouting drops a shield.',
+    covered: '{{day}} Your shield covers it.',
     shieldEndsEarly: '{{day}} Your shield drops before it ends, so you’ll need another.',
     noShield: '{{day}} Keep a shield up for the whole day.',
   },

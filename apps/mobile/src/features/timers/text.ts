@@ -10,9 +10,9 @@ export const timersText = {
     hero: 'Hero Advancement',
   },
   themeActions: {
-    base: 'Building power and construction speed-ups',
-    unit: 'Training units and training speed-ups',
-    tech: 'Tech power and research speed-ups',
+    base: 'Building power and speed-ups',
+    unit: 'Training units and speed-ups',
+    tech: 'Tech power and speed-ups',
     drone: 'Stamina and drone combat data',
     hero: 'Recruiting heroes and hero EXP',
   },
