@@ -80,9 +80,11 @@ export async function readPositions(
   const [firstPosition, voteCount] =
     maxBy(Object.entries(countBy(firstPositions.filter((position) => position >= 1))), ([, count]) => count) ?? [];
 
+  const hasMajority = voteCount !== undefined && voteCount >= 2 && voteCount * 2 >= firstPositions.length;
+
   return rows.map((row, index) => {
     const printedPosition = printedPositions[index] ?? null;
-    const position = (voteCount ?? 0) >= 2 ? Number(firstPosition) + (indexes[index] ?? 0) : null;
+    const position = hasMajority ? Number(firstPosition) + (indexes[index] ?? 0) : null;
     const isOffGrid = index >= 3 && Math.abs((steps[index] ?? 1) - 1) > MAX_GRID_OFFSET;
     const isPinned = hasPinnedRow && index === rows.length - 1 && (isOffGrid || isOnGreenCard(page, row));
     return { position: isPinned ? printedPosition : position, isPinned };

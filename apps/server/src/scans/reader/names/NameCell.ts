@@ -105,14 +105,18 @@ export class NameCell {
   /** OCR can skip the end of a name, which turns a stranger into the member with the shorter name. */
   #isTruncated({ name, memberId }: Spelling): boolean {
     const key = getFoldedKey(name);
+    const { members, corrections } = this.#context.roster;
+    if (corrections.some(({ scannedName }) => getFoldedKey(scannedName) === key)) return false;
+
     const keys = this.spellings.map((spelling) => getFoldedKey(spelling.name));
     const longerCount = keys.filter((other) => other !== key && other.includes(key)).length;
     if (longerCount >= keys.filter((other) => other === key).length) return true;
 
     const nameInk = this.#findNameInk();
-    const member = this.#context.roster.members.find(({ id }) => id === memberId);
-    // OCR drops the spaces of a letter-spaced name, which the roster has.
-    const expectedAspect = Math.max(...[name, member?.name ?? name].map(getExpectedAspect));
+    const member = members.find(({ id }) => id === memberId);
+    // The match ignores symbols, so they must not explain the width. The roster has the spaces that OCR drops.
+    const letters = name.replace(/[^\p{L}\p{N} ]/gu, '').trim();
+    const expectedAspect = Math.max(...[letters, member?.name ?? letters].map(getExpectedAspect));
     return nameInk !== undefined && getInkAspect(nameInk) > expectedAspect * MAX_WIDTH_RATIO;
   }
 
