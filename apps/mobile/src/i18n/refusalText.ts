@@ -44,6 +44,9 @@ export const refusalText = {
   tooManyNotes: 'A member can have {{limit}} notes. Delete one first.',
   tooManyJoinRequests: 'This alliance has too many people waiting. Ask an officer to clear the list.',
 
+  // Announcements and hive map
+  tooManyPinned: 'You can pin {{limit}} announcements. Unpin one first.',
+
   // Attendance and Exercise
   exerciseExists: 'That day already has a record for this boss. Correct that one instead.',
   noShowNeedsStarter: '{{name}} wasn’t a starter, so can’t be a no-show.',

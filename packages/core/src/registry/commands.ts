@@ -1,5 +1,6 @@
 import * as joinCommands from '../alliance/joinCommands.ts';
 import * as profileCommands from '../alliance/profileCommands.ts';
+import * as announcementCommands from '../announcements/announcementCommands.ts';
 import * as attendanceCommands from '../attendance/attendanceCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
 import * as exerciseCommands from '../exercises/exerciseCommands.ts';
@@ -25,6 +26,7 @@ import * as trainCommands from '../train/trainCommands.ts';
 /** Every command that a phone may send. A `…Commands.ts` module exports commands and nothing else. */
 export const COMMANDS = [
   ...Object.values(aliasCommands),
+  ...Object.values(announcementCommands),
   ...Object.values(attendanceCommands),
   ...Object.values(contributionCommands),
   ...Object.values(exerciseCommands),

@@ -1,6 +1,7 @@
 import type { AccountEvent } from '../alliance/events.ts';
+import type { AnnouncementEvent } from '../announcements/events.ts';
 import type { StormEvent } from '../storms/events.ts';
 import type { TrainEvent } from '../train/events.ts';
 
 /** Something that happened in an alliance and that people may be told about. */
-export type AllianceEvent = AccountEvent | StormEvent | TrainEvent;
+export type AllianceEvent = AccountEvent | AnnouncementEvent | StormEvent | TrainEvent;

@@ -42,6 +42,9 @@ export const REFUSAL_CODES = [
   'tooManyJoinRequests',
   'tooManyNotes',
 
+  // Announcements and hive map
+  'tooManyPinned',
+
   // Attendance and Exercise
   'exerciseExists',
   'noShowNeedsStarter',

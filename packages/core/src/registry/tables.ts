@@ -1,4 +1,5 @@
 import { accountLinks, allianceProfiles, inviteCodes, joinRequests } from '../alliance/tables.ts';
+import { announcementReads, announcements } from '../announcements/tables.ts';
 import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { exercises } from '../exercises/tables.ts';
@@ -18,6 +19,8 @@ import { trainDays, trainSettings, trainTallies, trainVotes } from '../train/tab
 export const TABLES: readonly Table[] = [
   accountLinks,
   allianceProfiles,
+  announcementReads,
+  announcements,
   attendanceMarks,
   battlePlans,
   busterDayMarks,

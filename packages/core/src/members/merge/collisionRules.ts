@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { announcementReads } from '../../announcements/tables.ts';
 import { attendanceMarks, type AttendanceStatus } from '../../attendance/tables.ts';
 import { donations, vsRecords } from '../../contributions/tables.ts';
 import { goals } from '../../goals/tables.ts';
@@ -53,6 +54,7 @@ const ATTENDANCE_PRIORITIES: Record<AttendanceStatus, number> = { played: 2, exc
 
 /** These hold an account's own choices, which officers may not read, so a collision is not logged. */
 const PRIVATE_TABLES: readonly Table[] = [
+  announcementReads,
   busterDayMarks,
   goals,
   mutedCategories,
