@@ -104,7 +104,10 @@ test('merging a duplicate', async ({ openPhone, demo }) => {
 
   await phone.getButton('Merge', { exact: true }).click();
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Merge', exact: true }).click();
-  await phone.getText('199,870,012').scrollIntoViewIfNeeded();
   await expect(phone.getText('Set aside in a merge')).toBeVisible();
+  await phone.getText('199,870,012').scrollIntoViewIfNeeded();
   await phone.capture('members-merge-done');
+  await expect(phone.getText('Merged into Rowan')).toBeHidden();
+  await phone.getButton('Back').click();
+  await expect(phone.getTab('Events')).toBeVisible();
 });

@@ -47,6 +47,7 @@ export const timeText = {
 export const timeZonesText = {
   serverTime: 'Server time',
   serverTimeDetail: 'The game’s clock, UTC−2',
+  utcDetail: 'Coordinated Universal Time',
   deviceZone: 'This phone’s timezone',
   suggested: 'Suggested',
   all: 'All timezones',

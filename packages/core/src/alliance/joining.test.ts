@@ -86,6 +86,8 @@ describe('getLinkOptions for an R4', () => {
     alliance.addMember({ name: 'Rowan', status: 'left' });
     alliance.addMember({ name: 'Rowan', aliases: ['RedRowan'] });
     alliance.addMember({ name: 'Orla', rank: 'R4' });
+    alliance.addMember({ name: 'Drift' });
+    alliance.addMember({ name: 'ŘΛVEN' });
     return getLinkOptions(alliance.view.list(members), { memberId: alliance.createId(), rank: 'R4' }, requestedName);
   }
 
@@ -95,6 +97,14 @@ describe('getLinkOptions for an R4', () => {
 
   test('preselects an entry by its alias', () => {
     expect(getOptions('RedRowan').sameName?.name).toBe('Rowan');
+  });
+
+  test('suggests a name written in look-alike characters', () => {
+    expect(getOptions('Raven').suggested.map(({ name }) => name)).toEqual(['ŘΛVEN']);
+  });
+
+  test('suggests nobody for an unrelated name', () => {
+    expect(getOptions('Orla').suggested).toEqual([]);
   });
 
   test('suggests a similar name without preselecting it', () => {

@@ -1,10 +1,15 @@
+import { distance as getEditDistance } from 'fastest-levenshtein';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { sortMembersByName } from '../members/memberQueries.ts';
 import { findMemberByName, getNameKey } from '../members/names.ts';
 import { canManageMember, type Actor } from '../members/ranks.ts';
 import type { Member } from '../members/tables.ts';
-import { createNameMatcher } from '../scans/nameMatcher.ts';
+import { getFoldedKey } from '../scans/nameFolding.ts';
+
+const MAX_SUGGESTION_COUNT = 3;
+/** The share of a name's characters that may differ. */
+const MAX_DISTANCE_RATIO = 0.34;
 
 /** The roster entries to which an officer can link a join request. */
 export interface LinkOptions {
@@ -30,11 +35,8 @@ export function getLinkOptions(allMembers: readonly Member[], actor: Actor, requ
   const obstacle = getObstacle(nameHolder, actor);
   const sameName = obstacle ? undefined : findMemberByName(linkable, requestedName);
 
-  const matchName = createNameMatcher({ allianceTag: null, members: linkable, corrections: [] });
-  const { suggestedMemberIds } = matchName({ name: requestedName, alternativeNames: [], tag: null });
-  const suggested = uniq([sameName?.id, ...suggestedMemberIds]).flatMap(
-    (id) => linkable.find((member) => member.id === id) ?? [],
-  );
+  const similarMembers = listSimilarMembers(linkable, requestedName);
+  const suggested = uniq(sameName ? [sameName, ...similarMembers] : similarMembers).slice(0, MAX_SUGGESTION_COUNT);
   return { linkable, sameName, suggested, canCreate: !nameHolder, obstacle };
 }
 
@@ -42,4 +44,17 @@ function getObstacle(nameHolder: Member | undefined, actor: Actor): LinkOptions[
   if (!nameHolder) return undefined;
   if (nameHolder.hasAccount) return 'hasAccount';
   return canManageMember(actor, nameHolder) ? undefined : 'needsLeader';
+}
+
+/** Returns the `candidates` whose name differs by look-alike characters or a typo, most similar first. */
+function listSimilarMembers(candidates: readonly Member[], name: string): Member[] {
+  const key = getFoldedKey(name);
+  if (key === '') return [];
+  const comparisons = candidates.map((member) => ({
+    member,
+    distance: getEditDistance(key, getFoldedKey(member.name)),
+  }));
+  return sortBy(comparisons, 'distance')
+    .filter(({ distance }) => distance <= key.length * MAX_DISTANCE_RATIO)
+    .map(({ member }) => member);
 }

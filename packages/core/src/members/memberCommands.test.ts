@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { accountLinks } from '../alliance/tables.ts';
+import type { Command } from '../records/command.ts';
 import { Refusal } from '../records/refusal.ts';
 import { TestAlliance } from '../testing/TestAlliance.ts';
 import {
@@ -158,7 +159,7 @@ test('the roster history lists a promotion, a departure and a return under a new
 
 test('active names stay unique under any sequence of renames, removals and returns', async () => {
   const stepArbitrary = fc.record({
-    command: fc.constantFrom(renameMember, removeMember, restoreMember),
+    command: fc.constantFrom<Command>(renameMember, removeMember, restoreMember),
     memberIndex: fc.nat(2),
     name: fc.constantFrom('Pim', 'PIM', 'Orla', 'Ulf'),
   });
@@ -167,7 +168,7 @@ test('active names stay unique under any sequence of renames, removals and retur
     const memberIds = ['Pim', 'Orla', 'Tove'].map((name) => alliance.addMember({ name }).id);
     for (const { command, memberIndex, name } of steps) {
       await alliance
-        .execute<{ memberId: string; name: string }>(command, { memberId: memberIds[memberIndex] ?? '', name })
+        .execute(command, { memberId: memberIds[memberIndex] ?? '', name })
         .catch((error: unknown) => expect(error).toBeInstanceOf(Refusal));
     }
 

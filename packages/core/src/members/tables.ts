@@ -57,7 +57,6 @@ const MemberChangeSchema = v.object({
   previousValue: v.string(),
   newValue: v.string(),
 });
-export type MemberChange = v.InferOutput<typeof MemberChangeSchema>;
 
 export const memberChanges = defineTable({
   name: 'memberChanges',

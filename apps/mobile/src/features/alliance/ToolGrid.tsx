@@ -46,5 +46,5 @@ export function ToolGrid({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.tiny, paddingVertical: spacing.small },
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.small },
+  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 6, paddingVertical: spacing.small },
 });

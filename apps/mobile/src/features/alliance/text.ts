@@ -29,7 +29,7 @@ export const allianceText = {
   settings: {
     title: 'Alliance settings',
     canyon: 'Canyon Storm',
-    canyonHint: 'Turn off if your alliance doesn’t play it',
+    canyonHint: 'Your alliance plays it',
     on: 'On',
     off: 'Off',
     leaderOnly: 'Only the R5 can change these.',

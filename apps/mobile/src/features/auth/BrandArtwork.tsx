@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { createContourPaths } from '../../ui/contours.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Logo } from '../../ui/Logo.tsx';
@@ -11,6 +11,7 @@ import { colors, spacing } from '../../ui/theme.ts';
 const ARTWORK_SIZE = 480;
 const CENTER = ARTWORK_SIZE / 2;
 const LOGO_SIZE = 76;
+const FADE_HEIGHT = 48;
 const CONTOUR_PATHS = createContourPaths({ centerX: CENTER, centerY: CENTER, ringCount: 10, ringGap: 17 });
 
 /** The logo at the summit of a contour map, over the app's name. It takes the height that the form leaves free. */
@@ -42,7 +43,25 @@ export function BrandArtwork(): ReactElement {
       <Text color="textSecondary" align="center">
         {t('auth.tagline')}
       </Text>
+      <TopFade />
     </Column>
+  );
+}
+
+/** Hides the straight edge at which a short screen clips the map. */
+function TopFade(): ReactElement {
+  return (
+    <View aria-hidden style={styles.fade}>
+      <Svg width="100%" height={FADE_HEIGHT}>
+        <Defs>
+          <LinearGradient id="brandFade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.background} />
+            <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={FADE_HEIGHT} fill="url(#brandFade)" />
+      </Svg>
+    </View>
   );
 }
 
@@ -54,9 +73,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: -spacing.screen,
     paddingHorizontal: spacing.large,
-    paddingVertical: spacing.card,
+    paddingTop: FADE_HEIGHT,
+    paddingBottom: spacing.card,
     overflow: 'hidden',
   },
-  logo: { marginTop: spacing.small, marginBottom: spacing.screen },
+  fade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  logo: { marginBottom: spacing.screen },
   map: { position: 'absolute', top: MAP_OFFSET, left: MAP_OFFSET, pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 export const authText = {
-  tagline: 'Rosters, battle plans and results for your whole alliance.',
+  tagline: 'Rosters, plans and results in one place.',
   unofficial: 'An unofficial companion for Last War: Survival.',
   email: 'E-mail',
   password: 'Password',
@@ -8,7 +8,7 @@ export const authText = {
   signIn: 'Sign in',
   forgotPassword: 'Forgot password?',
   createAccount: 'Create an account',
-  expired: 'Your session has ended. Sign in with the same e-mail to keep any changes that haven’t synced yet.',
+  expired: 'Your session has ended. Sign in with the same e-mail to keep your unsynced changes.',
   sendCode: 'Send code',
   codeTitle: 'Check your e-mail',
   codeMessage: 'We sent a 6-digit code to {{email}}. If it isn’t there, look in your spam folder.',

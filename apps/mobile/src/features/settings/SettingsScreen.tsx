@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
+import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -32,6 +33,11 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           subtitle={t('settings.rankInAlliance', { rank: ownMember.rank, allianceName: profile.name })}
           leading={<Avatar name={ownMember.name} size={56} />}
           onPress={() => router.push(`/members/${ownMember.id}`)}
+        />
+        <ListRow
+          title={t('alliance.settings.title')}
+          leading={<IconTile icon={Users} />}
+          onPress={() => router.push('/alliance-settings')}
         />
       </RowGroup>
       <RowGroup>

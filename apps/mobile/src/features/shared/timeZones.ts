@@ -19,6 +19,7 @@ export function describeTimeZone(name: string): TimeZoneOption {
   if (name === SERVER_TIME_ZONE) {
     return { name, title: t('timeZones.serverTime'), detail: t('timeZones.serverTimeDetail') };
   }
+  if (name === 'UTC') return { name, title: name, detail: t('timeZones.utcDetail') };
   const zone = rawTimeZones.find(({ group }) => group.includes(name));
   const cityName = name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return { name, title: cityName, detail: zone ? `${zone.countryName} · ${zone.alternativeName}` : name };

@@ -89,7 +89,7 @@ export function MemberFilterSheet({ settings, matchCount, onChange, onClose }: M
       <Footer>
         <Row>
           <Button
-            label={t('members.list.clear')}
+            label={t('members.list.reset')}
             variant="secondary"
             onPress={() => onChange({ ...settings, filter: DEFAULT_MEMBER_FILTER })}
           />

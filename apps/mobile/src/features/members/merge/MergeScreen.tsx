@@ -2,6 +2,7 @@ import { sortMembersByName } from '@alliance/core/members/memberQueries';
 import { combineMembers } from '@alliance/core/members/merge/combineMembers';
 import { mergeMembers } from '@alliance/core/members/merge/mergeCommands';
 import { members, type Member } from '@alliance/core/members/tables';
+import type { RefusalCode } from '@alliance/core/registry/refusalCodes';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import Merge from 'lucide-react-native/icons/merge';
@@ -26,6 +27,8 @@ import type { MemberProps } from '../MemberRoute.tsx';
 import { RadioRow } from '../RadioRow.tsx';
 import { MergePreviewCards } from './MergePreviewCards.tsx';
 import { useMergePreview } from './useMergePreview.ts';
+
+const TRANSIENT_CODES: readonly RefusalCode[] = ['offline', 'rateLimited', 'serverUnavailable', 'unexpectedError'];
 
 export const MergeScreen = observer(function MergeScreen({ member }: MemberProps): ReactElement {
   const { view } = useAlliance();
@@ -121,7 +124,9 @@ const MergeReview = observer(function MergeReview({
           <ErrorBanner
             message={refusal.code === 'leaderOnly' ? t('members.merge.leaderOnly') : getRefusalMessage(refusal)}
           />
-          <Button label={t('common.retry')} variant="secondary" onPress={retry} />
+          {TRANSIENT_CODES.includes(refusal.code) && (
+            <Button label={t('common.retry')} variant="secondary" onPress={retry} />
+          )}
         </>
       )}
       {!preview && !refusal && <Skeleton heights={[170, 120]} />}
