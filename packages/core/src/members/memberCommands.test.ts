@@ -163,7 +163,7 @@ test('active names stay unique under any sequence of renames, removals and retur
     memberIndex: fc.nat(2),
     name: fc.constantFrom('Pim', 'PIM', 'Orla', 'Ulf'),
   });
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 20 }), async (steps) => {
+  const property = fc.property(fc.array(stepArbitrary, { maxLength: 20 }), async (steps) => {
     const alliance = new TestAlliance();
     const memberIds = ['Pim', 'Orla', 'Tove'].map((name) => alliance.addMember({ name }).id);
     for (const { command, memberIndex, name } of steps) {

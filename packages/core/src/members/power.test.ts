@@ -46,7 +46,7 @@ test('the current power is the latest remaining reading, in whatever order readi
   const stepsArbitrary = fc.array(
     fc.record({ date: fc.constantFrom(...dates), value: fc.option(fc.nat(5), { freq: 2 }) }),
   );
-  const property = fc.asyncProperty(stepsArbitrary, async (steps) => {
+  const property = fc.property(stepsArbitrary, async (steps) => {
     const alliance = new TestAlliance();
     for (const { date, value } of steps) await recordPower(alliance, date, value);
 

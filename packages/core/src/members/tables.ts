@@ -37,7 +37,6 @@ const PowerSnapshotSchema = v.object({
   totalPower: v.nullable(v.number()),
   heroPower: v.nullable(v.number()),
 });
-export type PowerSnapshot = v.InferOutput<typeof PowerSnapshotSchema>;
 
 export const powerSnapshots = defineTable({
   name: 'powerSnapshots',

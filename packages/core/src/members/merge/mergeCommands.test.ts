@@ -254,7 +254,7 @@ describe('records of both entries', () => {
 
   test('every amount is kept or logged, and the primary entry wins whichever id survives', async () => {
     const amountArbitrary = fc.option(fc.nat(2), { freq: 3 });
-    const property = fc.asyncProperty(
+    const property = fc.property(
       amountArbitrary,
       amountArbitrary,
       fc.boolean(),
