@@ -1,36 +1,45 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 import type { PushMessage } from '@alliance/server/notifications/pushSender';
-import compress from '@fastify/compress';
-import Fastify, { type FastifyReply } from 'fastify';
 import range from 'lodash/range.js';
+import * as v from 'valibot';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { getLoopbackUrl } from '../support/loopback.ts';
 
-interface RecordedRequest {
-  readonly body: unknown;
-  readonly authorization?: string;
-}
+/** `stall` leaves the request unanswered. */
+type MockReply = { status: number; body: unknown } | 'stall';
 
-const sendRequests: RecordedRequest[] = [];
+const sendRequests: { body: unknown; authorization?: string }[] = [];
 const receiptRequests: string[][] = [];
-/** Answers for the next send requests. Without one, every message is accepted. */
-const sendResponders: ((reply: FastifyReply) => unknown)[] = [];
+/** Replies to the next send requests. Without one, every message is accepted. */
+const sendReplies: MockReply[] = [];
 let receiptsById: Record<string, unknown> = {};
 
-// A mock of Expo's push API, built from the SDK's types.
-const mock = Fastify({ forceCloseConnections: true });
-await mock.register(compress);
-mock.post<{ Body: { to: string }[] }>('/--/api/v2/push/send', async (request, reply) => {
-  sendRequests.push({ body: request.body, authorization: request.headers.authorization });
-  const respond = sendResponders.shift();
-  return respond ? respond(reply) : { data: request.body.map(({ to }) => ({ status: 'ok', id: `ticket ${to}` })) };
+/** A mock of Expo's push API, built from the SDK's types. */
+async function createReply(request: IncomingMessage): Promise<MockReply> {
+  const body = await json(request.headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request);
+  if (request.url === '/--/api/v2/push/getReceipts') {
+    receiptRequests.push(v.parse(v.object({ ids: v.array(v.string()) }), body).ids);
+    return { status: 200, body: { data: receiptsById } };
+  }
+  sendRequests.push({ body, authorization: request.headers.authorization });
+  const messages = v.parse(v.array(v.object({ to: v.string() })), body);
+  const tickets = messages.map(({ to }) => ({ status: 'ok', id: `ticket ${to}` }));
+  return sendReplies.shift() ?? { status: 200, body: { data: tickets } };
+}
+
+const mock = createServer((request, response) => {
+  void createReply(request).then((reply) => {
+    if (reply !== 'stall') response.writeHead(reply.status).end(JSON.stringify(reply.body));
+  });
 });
-mock.post<{ Body: { ids: string[] } }>('/--/api/v2/push/getReceipts', async (request) => {
-  receiptRequests.push(request.body.ids);
-  return { data: receiptsById };
-});
-afterAll(() => mock.close());
+await once(mock.listen(0, '127.0.0.1'), 'listening');
+afterAll(() => mock.close().closeAllConnections());
 
 // The SDK reads its address when it is imported.
-vi.stubEnv('EXPO_BASE_URL', await mock.listen({ host: '127.0.0.1', port: 0 }));
+vi.stubEnv('EXPO_BASE_URL', getLoopbackUrl(mock));
 const { createExpoPushSender } = await import('@alliance/server/notifications/expoPushSender');
 const sender = createExpoPushSender({ accessToken: 'test-access-token' });
 
@@ -45,7 +54,7 @@ function createErrorResult(error: string): unknown {
 beforeEach(() => {
   sendRequests.length = 0;
   receiptRequests.length = 0;
-  sendResponders.length = 0;
+  sendReplies.length = 0;
   receiptsById = {};
 });
 
@@ -77,14 +86,14 @@ test('sends 250 messages in chunks of 100 and pairs each ticket with its token',
 });
 
 test('repeats a request that was rate limited', async () => {
-  sendResponders.push((reply) => reply.code(429).send({ errors: [{ code: 'TOO_MANY_REQUESTS', message: 'Limit' }] }));
+  sendReplies.push({ status: 429, body: { errors: [{ code: 'TOO_MANY_REQUESTS', message: 'Limit' }] } });
 
   expect(await sender.send([createMessage(0)])).toMatchObject([{ status: 'accepted' }]);
   expect(sendRequests).toHaveLength(2);
 });
 
 test('reports a server error as temporary for its own chunk only', async () => {
-  sendResponders.push((reply) => reply.code(503).send('Unavailable'));
+  sendReplies.push({ status: 503, body: 'Unavailable' });
 
   const tickets = await sender.send(range(101).map(createMessage));
 
@@ -92,13 +101,13 @@ test('reports a server error as temporary for its own chunk only', async () => {
 });
 
 test('reports refused credentials as permanent', async () => {
-  sendResponders.push((reply) => reply.code(401).send({ errors: [{ code: 'UNAUTHORIZED', message: 'Invalid' }] }));
+  sendReplies.push({ status: 401, body: { errors: [{ code: 'UNAUTHORIZED', message: 'Invalid' }] } });
 
   expect(await sender.send([createMessage(0)])).toMatchObject([{ status: 'permanent', reason: 'UNAUTHORIZED 401' }]);
 });
 
 test('reports a request without a response as temporary after the timeout', async () => {
-  sendResponders.push(() => new Promise(() => {}));
+  sendReplies.push('stall');
 
   const tickets = await createExpoPushSender({ timeoutMilliseconds: 300 }).send([createMessage(0)]);
 
@@ -111,7 +120,7 @@ test.each([
   ['MessageRateExceeded', 'temporary'],
   ['MessageTooBig', 'permanent'],
 ])('reports the ticket error %s as %s', async (error, expectedStatus) => {
-  sendResponders.push(() => ({ data: [createErrorResult(error)] }));
+  sendReplies.push({ status: 200, body: { data: [createErrorResult(error)] } });
 
   expect(await sender.send([createMessage(0)])).toEqual([
     { pushToken: 'ExponentPushToken[0]', status: expectedStatus, reason: error },

@@ -8,6 +8,7 @@ import { RowGroup } from '../../ui/Card.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { PermissionOffer } from '../notifications/PermissionBanner.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import { FeaturedCard } from './FeaturedCard.tsx';
 import { HubHeader } from './HubHeader.tsx';
@@ -28,6 +29,7 @@ export const HubScreen = observer(function HubScreen(): ReactElement {
       {needsYou.length > 0 && <HubItemSection title={t('hub.needsYou')} items={needsYou} showsCount />}
       {needsYou.length === 0 && !isSettingUp && <AllClearCard />}
       <StatusTiles />
+      <PermissionOffer />
       {comingUp.length > 0 && <HubItemSection title={t('hub.comingUp')} items={comingUp} />}
       {isSettingUp && featuredItem && <SetupChecklist steps={setupSteps} isHero={false} />}
     </Screen>
