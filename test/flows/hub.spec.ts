@@ -35,6 +35,7 @@ test('each item opens its source', async ({ openPhone }) => {
     'Mirek wants to join': /\/join-requests\/.+$/,
     'Record the result': /\/matches\/.+\?tab=results$/,
     'Sign up by': /\/matches\/.+\?tab=signups$/,
+    'Enemy Buster day': /\/shields$/,
     'You conduct the train': /\/train\?date=2027-01-17$/,
     Goal: /\/goal$/,
     '3 kudos': /\/kudos$/,

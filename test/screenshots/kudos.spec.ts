@@ -25,7 +25,9 @@ test('kudos', async ({ openPhone, demo }) => {
   for (const reason of ['First', 'Second', 'Third']) {
     await demo.leader.execute(sendKudos, { kudosId: randomUUID(), memberId, reason });
   }
-  await phone.restart();
+  await phone.openLink(`/members/${memberId}`);
+  await phone.getButton('Send kudos').click();
+  await expect(phone.getButton('Pim')).toBeVisible();
   await expect(phone.getButton('Send anonymously')).toBeDisabled();
   await phone.capture('kudos-limit');
 });

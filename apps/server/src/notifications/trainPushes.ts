@@ -9,7 +9,7 @@ export async function createTrainPushes(context: PushContext, event: TrainEvent)
   const content = {
     category: 'rota',
     body: `The train leaves ${formatServerTime(context, day.departsAt)}.`,
-    path: '/train',
+    path: `/train?date=${day.date}`,
     expiresAt: day.departsAt,
   } as const;
 

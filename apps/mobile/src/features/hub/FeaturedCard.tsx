@@ -3,7 +3,7 @@ import { getLineup } from '@alliance/core/plans/lineup';
 import { getMemberAssignment } from '@alliance/core/plans/memberAssignment';
 import { signups, type RosterRole, type StormMatch } from '@alliance/core/storms/tables';
 import { getGameDay } from '@alliance/core/time/gameTime';
-import { getGameDayPeriod } from '@alliance/core/timers/vsDay';
+import { getGameDayPeriod, getVsDay } from '@alliance/core/timers/vsDay';
 import { getVipId } from '@alliance/core/train/schedule';
 import type { TrainDay } from '@alliance/core/train/tables';
 import type { TrainRole } from '@alliance/core/train/trainQueries';
@@ -123,10 +123,16 @@ const TrainHero = observer(function TrainHero({
 
 const ResetHero = observer(function ResetHero(): ReactElement {
   const { clock, profile } = useAlliance();
-  const { endsAt } = getGameDayPeriod(getGameDay(clock.observeMinute(), profile.resetTime), profile.resetTime);
+  const { gameDay, endsAt } = getGameDayPeriod(getGameDay(clock.observeMinute(), profile.resetTime), profile.resetTime);
   return (
     <CountdownHero color="accent" label={t('hub.nextReset')} startsAt={endsAt} href="/timers">
-      <HeroLink icon={Timer} color="accent" title={t('hub.timers')} href="/timers" />
+      <HeroLink
+        icon={Timer}
+        color="accent"
+        title={t(`timers.vs.themes.${getVsDay(gameDay).theme}`)}
+        detail={t('hub.vsToday')}
+        href="/timers"
+      />
     </CountdownHero>
   );
 });

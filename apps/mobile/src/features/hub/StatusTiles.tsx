@@ -69,7 +69,7 @@ const ShieldTile = observer(function ShieldTile(): ReactElement {
   const { view, actor, clock } = useAlliance();
   const currentTime = clock.observeMinute();
   const status = getShieldStatus(view, actor.memberId, currentTime);
-  const tile = { label: t('hub.shield.label'), icon: Shield, color: 'shield', href: '/timers' } as const;
+  const tile = { label: t('hub.shield.label'), icon: Shield, color: 'shield', href: '/shields' } as const;
   if (!status) return <Tile {...tile} value={t('common.noRecord')} detail={t('hub.shield.log')} />;
   if (status.state === 'expired') {
     return <Tile {...tile} color="danger" value={t('hub.shield.dropped')} detail={t('hub.shield.log')} />;

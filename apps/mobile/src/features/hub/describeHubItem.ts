@@ -41,7 +41,7 @@ function describeMemberItem(item: MemberHubItem): HubRow {
       subtitle: t('hub.members.powerDetail'),
       icon: Zap,
       color: 'accent',
-      href: `/members/${item.memberId}`,
+      href: `/members/${item.memberId}/power`,
     };
   }
   const { oldestRequest, count } = item;
@@ -55,7 +55,7 @@ function describeMemberItem(item: MemberHubItem): HubRow {
 }
 
 function describeShieldItem(item: ShieldHubItem, { currentTime }: HubRowContext): HubRow {
-  const row = { color: 'danger', href: '/timers' } as const;
+  const row = { color: 'danger', href: '/shields' } as const;
   if (item.type === 'droppingShield') {
     const subtitle = t('hub.shield.drops', { time: formatLocalTime(item.endsAt) });
     return { ...row, icon: ShieldAlert, title: t('hub.shield.dropping'), subtitle };

@@ -12,7 +12,7 @@ export const hubText = {
   live: 'Live now',
   withNames: 'with {{names}}',
   nextReset: 'Next reset',
-  timers: 'Arms Race and VS timers',
+  vsToday: 'in VS today',
   storm: {
     signedUpFor: 'Signed up · {{start}}',
     closes: 'Battle {{start}}\nSign up by {{close}}',

@@ -40,7 +40,7 @@ export function describeAlert(alert: Alert): Pick<DeviceAlert, 'title' | 'body' 
       return {
         title: t('notifications.alerts.train.title', { timing }),
         body: t(`notifications.alerts.train.${alert.duty.role}`, { time }),
-        path: '/train',
+        path: `/train?date=${alert.duty.date}`,
       };
     case 'armsRace': {
       // It names no local time, because it repeats across clock changes.

@@ -2,6 +2,7 @@ import { hasPro } from '@alliance/core/alliance/profile';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Heart from 'lucide-react-native/icons/heart';
 import Plane from 'lucide-react-native/icons/plane';
 import Tags from 'lucide-react-native/icons/tags';
 import UserSearch from 'lucide-react-native/icons/user-search';
@@ -19,12 +20,19 @@ export const ProfileLinks = observer(function ProfileLinks({
   member,
   canEdit,
 }: MemberProps & { readonly canEdit: boolean }): ReactElement {
-  const { profile, clock } = useAlliance();
+  const { profile, clock, actor } = useAlliance();
   const path = `/members/${member.id}`;
   const canPlan = canEdit && member.status === 'active';
   return (
     <Section title={t('members.links.title')}>
       <RowGroup>
+        {member.status === 'active' && member.id !== actor.memberId && (
+          <ListRow
+            title={t('kudos.send.title')}
+            leading={<IconTile icon={Heart} color="kudos" />}
+            onPress={() => router.push(`/kudos/send?memberId=${member.id}`)}
+          />
+        )}
         {canPlan && (
           <ListRow
             title={t('members.links.availability')}
