@@ -1,6 +1,7 @@
 import { joinRequests } from '@alliance/core/alliance/tables';
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
 import { exercises } from '@alliance/core/exercises/tables';
+import { savedPlans } from '@alliance/core/plans/tables';
 import type { Table } from '@alliance/core/records/table';
 import type { Demo } from '../browser/Demo.ts';
 
@@ -14,6 +15,10 @@ export async function getRouteParameters(demo: Demo): Promise<Record<string, str
     kind: ['marshal'],
     matchId: [(await demo.getMatch('rostered')).id, (await demo.getMatch('review')).id],
     memberId: [(await demo.getMember('Pim')).id],
+    planId: (await demo.records.list(savedPlans))
+      .filter(({ stormType }) => stormType === 'desert')
+      .slice(0, 1)
+      .map(({ id }) => id),
     requestId: await getFirstId(joinRequests),
     timeOffId: await getFirstId(timeOffPeriods),
   };

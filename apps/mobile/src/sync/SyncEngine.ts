@@ -17,6 +17,9 @@ import { getRetryDelay } from './retryDelay.ts';
 import type { ServerClock } from './ServerClock.ts';
 import type { SyncServices } from './syncServices.ts';
 
+/** Years of history take the server several seconds to read. */
+const HISTORY_TIMEOUT_MILLISECONDS = 90_000;
+
 export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 
 export interface SyncEngineOptions {
@@ -163,7 +166,12 @@ export class SyncEngine {
       query += `&epoch=${cursor.epoch}&since=${cursor.version}&memberId=${cursor.memberId}&rank=${cursor.rank}`;
     this.isPullNeeded = false;
     await this.applyReply(
-      await api.request({ method: 'GET', path: `/alliances/${allianceId}/changes?${query}`, reply: UpdateSchema }),
+      await api.request({
+        method: 'GET',
+        path: `/alliances/${allianceId}/changes?${query}`,
+        reply: UpdateSchema,
+        timeoutMilliseconds: needsSnapshot ? HISTORY_TIMEOUT_MILLISECONDS : undefined,
+      }),
     );
   }
 

@@ -54,7 +54,7 @@ export const textStyles = {
   title: { fontFamily: fonts.display, fontSize: 34, lineHeight: 40, ...TABULAR },
   heading: { fontFamily: fonts.display, fontSize: 24, lineHeight: 28, ...TABULAR },
   number: { fontFamily: fonts.number, fontSize: 20, lineHeight: 24, ...TABULAR },
-  headline: { fontFamily: fonts.strong, fontSize: 17, lineHeight: 22 },
+  headline: { fontFamily: fonts.strong, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.strong, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   captionStrong: { fontFamily: fonts.strong, fontSize: 13, lineHeight: 18 },

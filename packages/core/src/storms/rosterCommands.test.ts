@@ -1,5 +1,6 @@
 import range from 'lodash/range.js';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { timeOffPeriods } from '../attendance/tables.ts';
 import { removeMember } from '../members/memberCommands.ts';
 import type { Member } from '../members/tables.ts';
 import { TestAlliance } from '../testing/TestAlliance.ts';
@@ -146,6 +147,18 @@ describe('withdrawal from a confirmed roster', () => {
 
   test('offers the strongest substitute', () => {
     expect(findBestReplacement(alliance.view, match, pim.id)?.member).toEqual(strongSubstitute);
+  });
+
+  test('does not offer a substitute who has time off', () => {
+    alliance.put(timeOffPeriods, {
+      id: alliance.createId(),
+      memberId: strongSubstitute.id,
+      startDate: '2027-01-15',
+      endDate: '2027-01-15',
+      reason: '',
+    });
+
+    expect(findBestReplacement(alliance.view, match, pim.id)?.member).toEqual(weakSubstitute);
   });
 
   test('gives the slot to the replacement', async () => {

@@ -1,3 +1,4 @@
+import { findMatchTimeOff } from '../attendance/timeOff.ts';
 import { members } from '../members/tables.ts';
 import { planAssignments } from '../plans/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
@@ -53,7 +54,9 @@ export function findBestReplacement(
   match: StormMatch,
   starterId: string,
 ): RosterCandidate | undefined {
-  const { substitutes, unassigned } = getRosterGroups(view, match);
+  const groups = getRosterGroups(view, match);
+  const isPresent = ({ member }: RosterCandidate): boolean => !findMatchTimeOff(view, match, member.id);
+  const substitutes = groups.substitutes.filter(isPresent);
   const assignments = view.listBy(planAssignments, 'matchId', match.id);
   const pairedId = assignments.find(({ memberId }) => memberId === starterId)?.substituteId;
   const reservedIds = assignments
@@ -62,6 +65,6 @@ export function findBestReplacement(
   return (
     substitutes.find(({ member }) => member.id === pairedId) ??
     substitutes.find(({ member }) => !reservedIds.includes(member.id)) ??
-    unassigned[0]
+    groups.unassigned.find(isPresent)
   );
 }
