@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardSlice } from './Card.tsx';
 import { Column } from './layout.tsx';
+import { CellCountProvider, ListCell } from './ListCell.tsx';
 import { useScrollProps } from './Screen.tsx';
 import { SectionHeader } from './Section.tsx';
 import { spacing } from './theme.ts';
@@ -73,20 +74,23 @@ export function SectionedList<TItem>({
   }
 
   return (
-    <FlashList
-      {...useScrollProps()}
-      data={cells}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
-      renderItem={renderCell}
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      // Anchoring would hide rows that a live update inserts at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header ? <Column style={styles.listHeader}>{header}</Column> : null}
-      ListFooterComponent={footer ? <Column>{footer}</Column> : null}
-      ListEmptyComponent={empty}
-    />
+    <CellCountProvider cellCount={cells.length}>
+      <FlashList
+        {...useScrollProps()}
+        data={cells}
+        keyExtractor={(cell) => cell.key}
+        getItemType={(cell) => cell.type}
+        renderItem={renderCell}
+        CellRendererComponent={ListCell}
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        // Anchoring would hide rows that a live update inserts at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header ? <Column style={styles.listHeader}>{header}</Column> : null}
+        ListFooterComponent={footer ? <Column>{footer}</Column> : null}
+        ListEmptyComponent={empty}
+      />
+    </CellCountProvider>
   );
 }
 

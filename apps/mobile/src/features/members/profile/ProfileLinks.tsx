@@ -2,8 +2,8 @@ import { hasPro } from '@alliance/core/alliance/profile';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Heart from 'lucide-react-native/icons/heart';
-import Plane from 'lucide-react-native/icons/plane';
 import Tags from 'lucide-react-native/icons/tags';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { observer } from 'mobx-react-lite';
@@ -36,14 +36,14 @@ export const ProfileLinks = observer(function ProfileLinks({
         {canPlan && (
           <ListRow
             title={t('members.links.availability')}
-            leading={<IconTile icon={CalendarCheck} color="desert" />}
+            leading={<IconTile icon={CalendarCheck} color="success" />}
             onPress={() => router.push(`${path}/availability`)}
           />
         )}
         {canPlan && (
           <ListRow
             title={t('members.links.timeOff')}
-            leading={<IconTile icon={Plane} color="train" />}
+            leading={<IconTile icon={CalendarOff} color="desert" />}
             onPress={() => router.push(`${path}/time-off`)}
           />
         )}
