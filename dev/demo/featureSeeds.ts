@@ -1,9 +1,11 @@
 import type { DemoContext } from './demoContext.ts';
+import { seedAnnouncements } from './seedAnnouncements.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
 import { seedExercises } from './seedExercises.ts';
 import { seedFallingActivity } from './seedFallingActivity.ts';
 import { seedGoals } from './seedGoals.ts';
+import { seedHive } from './seedHive.ts';
 import { seedKudos } from './seedKudos.ts';
 import { seedMemberHistory } from './seedMemberHistory.ts';
 import { seedMembers } from './seedMembers.ts';
@@ -26,6 +28,8 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedTrain,
   seedKudos,
   seedGoals,
+  seedAnnouncements,
   // After the others, which treat every member as active.
   seedMemberHistory,
+  seedHive,
 ];

@@ -1,4 +1,5 @@
 import { joinRequests } from '@alliance/core/alliance/tables';
+import { announcements } from '@alliance/core/announcements/tables';
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
 import { exercises } from '@alliance/core/exercises/tables';
 import { savedPlans } from '@alliance/core/plans/tables';
@@ -11,6 +12,7 @@ export async function getRouteParameters(demo: Demo): Promise<Record<string, str
     return (await demo.records.list(table)).slice(0, 1).map((record) => String(record.id));
   }
   return {
+    announcementId: await getFirstId(announcements),
     exerciseId: await getFirstId(exercises),
     kind: ['marshal'],
     matchId: [(await demo.getMatch('rostered')).id, (await demo.getMatch('review')).id],

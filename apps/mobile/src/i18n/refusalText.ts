@@ -45,6 +45,10 @@ export const refusalText = {
   tooManyJoinRequests: 'This alliance has too many people waiting. Ask an officer to clear the list.',
 
   // Announcements and hive map
+  hivePinUnnamed: 'A pin needs a member or a label.',
+  hiveSpotTaken: 'X:{{x}} Y:{{y}} overlaps another pin. A base takes 3 by 3 tiles.',
+  memberHasHivePin: '{{name}} has a pin already.',
+  tooManyHivePins: 'The hive map holds {{limit}} pins. Remove one first.',
   tooManyPinned: 'You can pin {{limit}} announcements. Unpin one first.',
 
   // Attendance and Exercise

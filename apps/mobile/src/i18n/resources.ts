@@ -1,4 +1,5 @@
 import { allianceText } from '../features/alliance/text.ts';
+import { announcementsText } from '../features/announcements/text.ts';
 import { authText } from '../features/auth/text.ts';
 import { briefingsText } from '../features/briefings/text.ts';
 import { eventsText } from '../features/events/text.ts';
@@ -33,6 +34,7 @@ import { validationText } from './validationText.ts';
 
 export const translation = {
   alliance: allianceText,
+  announcements: announcementsText,
   auth: authText,
   briefings: briefingsText,
   commands: commandText,

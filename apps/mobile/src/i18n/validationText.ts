@@ -5,6 +5,7 @@ export const validationText = {
   amountNotWhole: 'Use a whole number, or add K, M or G.',
   amountTooLarge: 'That’s more than 12 digits.',
   amountUnreadable: 'Type a number, such as 48,300,000 or 48.3M.',
+  coordinateRange: 'Enter a number from 0 to {{limit}}.',
   dateHasExercise: 'That day already has a record for this boss.',
   dateInFuture: 'That day hasn’t come yet.',
   endBeforeStart: 'The last day can’t be before the first.',

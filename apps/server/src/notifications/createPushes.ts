@@ -1,5 +1,6 @@
 import { joinRequests } from '@alliance/core/alliance/tables';
 import type { AllianceEvent } from '@alliance/core/registry/events';
+import { createAnnouncementPushes } from './announcementPushes.ts';
 import { listOfficerIds, type Push, type PushContext } from './push.ts';
 import { createStormPushes } from './stormPushes.ts';
 import { createTrainPushes } from './trainPushes.ts';
@@ -13,6 +14,7 @@ export const PUSH_EVENT_TYPES = [
   'starterReplaced',
   'conductorAssigned',
   'vipAssigned',
+  'announcementPosted',
   'joinRequested',
   'joinApproved',
 ] as const satisfies readonly AllianceEvent['type'][];
@@ -31,6 +33,8 @@ export async function createPushes(context: PushContext, event: PushEvent): Prom
     case 'conductorAssigned':
     case 'vipAssigned':
       return createTrainPushes(context, event);
+    case 'announcementPosted':
+      return createAnnouncementPushes(context, event.announcementId);
     case 'joinRequested':
       return createJoinRequestPushes(context, event.joinRequestId);
     case 'joinApproved':

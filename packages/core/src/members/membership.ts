@@ -1,5 +1,6 @@
 import { accountLinks } from '../alliance/tables.ts';
 import { deleteMemberTimeOff } from '../attendance/timeOff.ts';
+import { deleteMemberPins } from '../hive/pinWrites.ts';
 import { deleteAlertRecords } from '../notifications/deleteAlertRecords.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
@@ -99,4 +100,5 @@ export async function endMembership(context: WriteContext, member: Member): Prom
   await removeMemberFromUpcomingMatches(context, member.id);
   await removeMemberFromUpcomingTrains(context, member.id);
   await deleteMemberTimeOff(records, member.id);
+  await deleteMemberPins(records, member.id);
 }

@@ -2,7 +2,7 @@
 export const LOCAL_CATEGORIES = ['shield', 'busterDay', 'armsRace', 'matchReminder', 'trainReminder'] as const;
 
 /** Messages that the server sends. */
-export const PUSH_CATEGORIES = ['signups', 'roster', 'rota', 'membership'] as const;
+export const PUSH_CATEGORIES = ['signups', 'roster', 'rota', 'announcements', 'membership'] as const;
 
 /** Each category has a switch in Settings and an Android channel. */
 export const NOTIFICATION_CATEGORIES = [...LOCAL_CATEGORIES, ...PUSH_CATEGORIES] as const;

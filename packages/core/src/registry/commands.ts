@@ -5,6 +5,7 @@ import * as attendanceCommands from '../attendance/attendanceCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
 import * as exerciseCommands from '../exercises/exerciseCommands.ts';
 import * as goalCommands from '../goals/goalCommands.ts';
+import * as hiveCommands from '../hive/hiveCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
 import * as kudosCommands from '../kudos/kudosCommands.ts';
 import * as aliasCommands from '../members/aliasCommands.ts';
@@ -31,6 +32,7 @@ export const COMMANDS = [
   ...Object.values(contributionCommands),
   ...Object.values(exerciseCommands),
   ...Object.values(goalCommands),
+  ...Object.values(hiveCommands),
   ...Object.values(importCommands),
   ...Object.values(joinCommands),
   ...Object.values(kudosCommands),

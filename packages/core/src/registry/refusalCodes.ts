@@ -43,6 +43,10 @@ export const REFUSAL_CODES = [
   'tooManyNotes',
 
   // Announcements and hive map
+  'hivePinUnnamed',
+  'hiveSpotTaken',
+  'memberHasHivePin',
+  'tooManyHivePins',
   'tooManyPinned',
 
   // Attendance and Exercise

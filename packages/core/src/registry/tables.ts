@@ -4,6 +4,7 @@ import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
 import { exercises } from '../exercises/tables.ts';
 import { goals } from '../goals/tables.ts';
+import { hiveImages, hivePins } from '../hive/tables.ts';
 import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos/tables.ts';
 import { memberChanges, memberMerges, memberNotes, members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
@@ -27,6 +28,8 @@ export const TABLES: readonly Table[] = [
   donations,
   exercises,
   goals,
+  hiveImages,
+  hivePins,
   inviteCodes,
   joinRequests,
   kudosCounts,

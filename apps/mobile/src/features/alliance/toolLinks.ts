@@ -6,6 +6,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Heart from 'lucide-react-native/icons/heart';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
@@ -26,6 +27,7 @@ export interface ToolLink {
 
 /** The tiles that every member sees on the Alliance tab, in display order. */
 export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
+  { getLabel: () => t('announcements.link'), icon: Megaphone, color: 'accent', href: '/announcements' },
   { getLabel: () => t('train.title'), icon: TrainFront, color: 'train', href: '/train' },
   { getLabel: () => t('kudos.title'), icon: Heart, color: 'kudos', href: '/kudos' },
   { getLabel: () => t('goal.title'), icon: Target, color: 'accent', href: '/goal' },

@@ -1,11 +1,9 @@
 import { MAX_BRIEFING_LENGTH } from '@alliance/core/game/storms';
 import { setBriefing } from '@alliance/core/storms/matchCommands';
 import type { StormMatch } from '@alliance/core/storms/tables';
-import { limitInsertion } from '@alliance/core/text/characters';
-import { t } from 'i18next';
 import * as v from 'valibot';
-import { useServices } from '../../services.ts';
 import { useAlliance } from '../shell/contexts.ts';
+import { useLengthLimit } from './useLengthLimit.ts';
 
 /** `baseText` is the briefing as it was saved when editing began. */
 const DraftSchema = v.object({ text: v.string(), baseText: v.string() });
@@ -23,7 +21,7 @@ export interface BriefingDraft {
 /** Stores every keystroke on the phone, so the text survives a change of tab, a restart and another officer's save. */
 export function useBriefingDraft(match: StormMatch): BriefingDraft {
   const alliance = useAlliance();
-  const { showToast } = useServices();
+  const limitLength = useLengthLimit(MAX_BRIEFING_LENGTH);
   const draftKey = `briefing:${match.id}`;
   const storedDraft = alliance.drafts.get(draftKey, DraftSchema);
   const { text, baseText } = storedDraft ?? { text: match.briefing, baseText: match.briefing };
@@ -31,11 +29,7 @@ export function useBriefingDraft(match: StormMatch): BriefingDraft {
   const discard = (): void => alliance.drafts.delete(draftKey);
 
   function setText(editedText: string): void {
-    const limitedText = limitInsertion(text, editedText, MAX_BRIEFING_LENGTH);
-    if (limitedText !== editedText) {
-      const title = t('briefings.truncated', { limit: MAX_BRIEFING_LENGTH });
-      showToast({ kind: 'info', title, message: t('briefings.truncatedReason') });
-    }
+    const limitedText = limitLength(text, editedText);
     if (limitedText === match.briefing) discard();
     else alliance.drafts.set(draftKey, { text: limitedText, baseText });
   }

@@ -7,6 +7,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Zap from 'lucide-react-native/icons/zap';
 import { formatLocalDayAndTime, formatLocalTime } from '../../i18n/formatTime.ts';
+import { describeAnnouncementItem } from '../announcements/announcementRow.ts';
 import type { HubRow, HubRowContext } from './hubRow.ts';
 import { describeStormItem } from './stormRows.ts';
 import { describeTrainItem } from './trainRows.ts';
@@ -16,6 +17,8 @@ export function describeHubItem(item: HubItem, context: HubRowContext): HubRow {
     case 'joinRequests':
     case 'missingPower':
       return describeMemberItem(item);
+    case 'unreadAnnouncements':
+      return describeAnnouncementItem(item);
     case 'busterDay':
     case 'droppingShield':
       return describeShieldItem(item, context);

@@ -8,6 +8,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Shield from 'lucide-react-native/icons/shield';
 import Swords from 'lucide-react-native/icons/swords';
 import Timer from 'lucide-react-native/icons/timer';
@@ -34,6 +35,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, { icon: LucideIcon; color: Co
   signups: { icon: CalendarCheck, color: 'canyon' },
   roster: { icon: ClipboardList, color: 'desert' },
   rota: { icon: CalendarDays, color: 'train' },
+  announcements: { icon: Megaphone, color: 'accent' },
   membership: { icon: UserPlus, color: 'success' },
 };
 

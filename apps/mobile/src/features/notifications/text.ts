@@ -20,6 +20,7 @@ export const notificationsText = {
     signups: { title: 'Sign-ups', detail: 'Opening and last call' },
     roster: { title: 'Rosters', detail: 'Your role and drop-outs' },
     rota: { title: 'Train rota', detail: 'When you’re assigned or replaced' },
+    announcements: { title: 'Announcements', detail: 'When an officer posts one' },
     membership: { title: 'Join requests', detail: 'When someone asks to join' },
   },
   problems: {

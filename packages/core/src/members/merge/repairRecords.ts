@@ -1,5 +1,6 @@
 import uniqBy from 'lodash/uniqBy.js';
 import { attendanceMarks } from '../../attendance/tables.ts';
+import { deleteDuplicatePins } from '../../hive/pinWrites.ts';
 import { planAssignments, savedPlans } from '../../plans/tables.ts';
 import type { WriteContext } from '../../records/command.ts';
 import type { RecordStore } from '../../records/recordStore.ts';
@@ -17,6 +18,7 @@ export async function repairRecords(context: WriteContext, memberId: string, log
   await requireOneTeamPerStorm(records, memberId);
   await repairNoShows(records, memberId, log);
   await repairPlans(records, memberId);
+  await deleteDuplicatePins(records, memberId);
   await repairTrainDays(context, memberId, log);
 }
 

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { EditAnnouncementScreen } from '../../../features/announcements/AnnouncementForm.tsx';
+import { OfficersOnly } from '../../../features/shared/OfficersOnly.tsx';
+
+export default function Route(): ReactElement {
+  return (
+    <OfficersOnly>
+      <EditAnnouncementScreen />
+    </OfficersOnly>
+  );
+}
