@@ -42,22 +42,20 @@ export class Phone {
 
   /** A string matches a part of the button's text, since a row's name includes its subtitle. */
   getButton(name: string | RegExp, options?: { exact: boolean }): Locator {
-    return this.page.getByRole('button', { name, ...options }).filter({ visible: true });
+    return this.filterReachable(this.page.getByRole('button', { name, ...options }));
   }
 
   getTab(name: string): Locator {
-    return this.page.getByRole('tab', { name, exact: true }).filter({ visible: true });
+    return this.filterReachable(this.page.getByRole('tab', { name, exact: true }));
   }
 
   getField(label: string): Locator {
-    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+    return this.filterReachable(this.page.getByLabel(label, { exact: true }));
   }
 
   /** A string must equal the whole text. */
   getText(text: string | RegExp): Locator {
-    // A tab screen that is not focused stays laid out, under aria-hidden.
-    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
-    return this.page.getByText(text, { exact: true }).and(exposedElements).filter({ visible: true });
+    return this.filterReachable(this.page.getByText(text, { exact: true }));
   }
 
   async signIn(email: string, password: string): Promise<void> {
@@ -116,6 +114,11 @@ export class Phone {
   async close(): Promise<void> {
     await this.page.context().close();
     this.proxy.close();
+  }
+
+  /** An unfocused tab, and a screen behind a dialog, stay laid out although the player cannot reach them. */
+  private filterReachable(locator: Locator): Locator {
+    return locator.and(this.page.locator(':not([inert] *, [aria-hidden="true"] *)')).filter({ visible: true });
   }
 
   private async saveScreenshot(fileName: string): Promise<void> {

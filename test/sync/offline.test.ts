@@ -3,12 +3,14 @@ import { inviteCodes, joinRequests } from '@alliance/core/alliance/tables';
 import { addMember, removeMember, setMemberRank } from '@alliance/core/members/memberCommands';
 import { setPower } from '@alliance/core/members/powerCommands';
 import { members, powerSnapshots } from '@alliance/core/members/tables';
+import { TABLES } from '@alliance/core/registry/tables';
 import { setBriefing } from '@alliance/core/storms/matchCommands';
 import { setRosterRoles } from '@alliance/core/storms/rosterCommands';
 import { setAvailability } from '@alliance/core/storms/signupCommands';
 import { rosterSlots, signups, stormMatches } from '@alliance/core/storms/tables';
 import { MINUTES_PER_DAY } from '@alliance/core/time/timestamp';
 import { hashSecret } from '@alliance/server/auth/secretHash';
+import intersection from 'lodash/intersection.js';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { addMatch, addRosterEntry, createLeader, createMemberUser, createPendingUser } from '../support/alliances.ts';
 import { HeadlessPhone } from '../support/HeadlessPhone.ts';
@@ -143,7 +145,9 @@ describe('an R4 who is demoted with edits in the queue', () => {
   });
 
   test('no longer holds officer-only records in SQLite', () => {
-    expect(listStoredTableNames()).toEqual(['allianceProfiles', 'members', 'stormMatches']);
+    const officerTableNames = TABLES.filter(({ readers }) => readers === 'officers').map(({ name }) => name);
+
+    expect(intersection(listStoredTableNames(), officerTableNames)).toEqual([]);
   });
 
   test('can recover the typed text after a restart', async () => {

@@ -15,6 +15,7 @@ import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
 import { JobQueue } from './jobs/JobQueue.ts';
 import { registerKudosReleaseJob } from './kudos/kudosReleaseJob.ts';
 import { registerKudosRoutes } from './kudos/kudosRoutes.ts';
+import { registerAutomaticMatchJob } from './matchTemplates/automaticMatchJob.ts';
 import { registerMemberRoutes } from './members/memberRoutes.ts';
 import { registerDeviceRoutes } from './notifications/devices.ts';
 import { registerPushJobs } from './notifications/pushJobs.ts';
@@ -83,6 +84,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);
   await registerSocketRoute(app, context, options.databaseUrl);
+  await registerAutomaticMatchJob(context);
   await registerCleanUpJob(context);
   await registerPushJobs(context);
   await registerKudosReleaseJob(context);

@@ -61,6 +61,7 @@ export const commandText = {
   setGoal: 'Goal',
   setJudicator: 'Judicator',
   setMatchScores: 'Scores',
+  setMatchTemplate: 'Automatic matches',
   setMemberRank: 'Rank change',
   setMinimum: 'Minimum',
   setNotificationCategory: 'Notification setting',

@@ -7,6 +7,7 @@ import { exercisesText } from '../features/exercises/text.ts';
 import { goalText } from '../features/goal/text.ts';
 import { hubText } from '../features/hub/text.ts';
 import { kudosText } from '../features/kudos/text.ts';
+import { matchTemplatesText } from '../features/matchTemplates/text.ts';
 import { membersText } from '../features/members/text.ts';
 import { notificationsText } from '../features/notifications/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
@@ -46,6 +47,7 @@ export const translation = {
   hub: hubText,
   imports: importsText,
   kudos: kudosText,
+  matchTemplates: matchTemplatesText,
   members: membersText,
   notifications: notificationsText,
   onboarding: onboardingText,

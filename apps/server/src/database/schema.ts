@@ -1,5 +1,6 @@
 import type { CodePurpose } from '@alliance/core/accounts/schemas';
 import type { AllianceProfile, JoinRequest } from '@alliance/core/alliance/tables';
+import type { MatchTemplate } from '@alliance/core/matchTemplates/tables';
 import type { Member } from '@alliance/core/members/tables';
 import type { RefusalData } from '@alliance/core/records/refusal';
 import type { StormMatch } from '@alliance/core/storms/tables';
@@ -37,6 +38,7 @@ export interface DatabaseSchema {
   allianceProfiles: RecordRow<AllianceProfile>;
   inviteCodes: RecordRow<{ code: string }>;
   joinRequests: RecordRow<JoinRequest>;
+  matchTemplates: RecordRow<MatchTemplate>;
   members: RecordRow<Member>;
   pendingKudos: RecordRow<{ week: string; isDelivered: boolean }>;
   signupReminders: RecordRow<{ matchId: string; signupClosesAt: string }>;

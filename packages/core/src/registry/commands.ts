@@ -8,6 +8,7 @@ import * as goalCommands from '../goals/goalCommands.ts';
 import * as hiveCommands from '../hive/hiveCommands.ts';
 import * as importCommands from '../imports/importCommands.ts';
 import * as kudosCommands from '../kudos/kudosCommands.ts';
+import * as templateCommands from '../matchTemplates/templateCommands.ts';
 import * as aliasCommands from '../members/aliasCommands.ts';
 import * as memberCommands from '../members/memberCommands.ts';
 import * as mergeCommands from '../members/merge/mergeCommands.ts';
@@ -49,6 +50,7 @@ export const COMMANDS = [
   ...Object.values(savedPlanCommands),
   ...Object.values(shieldCommands),
   ...Object.values(signupCommands),
+  ...Object.values(templateCommands),
   ...Object.values(timerCommands),
   ...Object.values(trainCommands),
 ];

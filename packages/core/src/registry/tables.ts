@@ -6,6 +6,7 @@ import { exercises } from '../exercises/tables.ts';
 import { goals } from '../goals/tables.ts';
 import { hiveImages, hivePins } from '../hive/tables.ts';
 import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos/tables.ts';
+import { matchTemplates } from '../matchTemplates/tables.ts';
 import { memberChanges, memberMerges, memberNotes, members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
 import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
@@ -34,6 +35,7 @@ export const TABLES: readonly Table[] = [
   joinRequests,
   kudosCounts,
   kudosSenders,
+  matchTemplates,
   memberChanges,
   memberMerges,
   memberNotes,

@@ -2,6 +2,7 @@ import { listEnabledStorms } from '@alliance/core/storms/schedule';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Swords from 'lucide-react-native/icons/swords';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
@@ -22,12 +23,19 @@ import { listMatchItems } from './matchEventItems.tsx';
 const EVENT_SOURCES: readonly ((alliance: AllianceStore) => EventItem[])[] = [listMatchItems, listExerciseItems];
 
 function listMatchMenuItems({ profile }: AllianceStore): MenuItem[] {
-  return listEnabledStorms(profile).map((type) => ({
+  const stormItems = listEnabledStorms(profile).map((type) => ({
     label: t(`storms.types.${type}`),
     detail: t('events.scheduleStorm'),
     icon: Swords,
     onPress: () => router.push(`/matches/new?type=${type}`),
   }));
+  const automaticItem = {
+    label: t('matchTemplates.title'),
+    detail: t('matchTemplates.menuDetail'),
+    icon: Repeat,
+    onPress: () => router.push('/matches/automatic'),
+  };
+  return [...stormItems, automaticItem];
 }
 
 export const EventsScreen = observer(function EventsScreen(): ReactElement {
