@@ -73,6 +73,16 @@ export const refusalText = {
   planEmpty: 'Put at least one player on the map first.',
   savedPlansFull: 'You can keep {{limit}} saved plans. Delete one first.',
 
+  // Pacts, seasons and scheduled events
+  eventRescheduled: 'That event has been moved in the meantime.',
+  pactExists: 'There’s an active pact with [{{tag}}] on that server already.',
+  pactWithOwnAlliance: 'That’s your own tag. For an alliance on another server, enter its server.',
+  tooManyEvents: 'You can schedule {{limit}} events at a time. Delete one first.',
+  tooManyObjectives: 'The list holds {{limit}} objectives. Delete one first.',
+  tooManyPacts: 'The list holds {{limit}} pacts. Delete an ended one first.',
+  tooManySkips: 'You can skip at most {{limit}} dates. Move the event instead.',
+  tooManyTargets: 'You can plan {{limit}} targets at a time. Delete one first.',
+
   // Spreadsheets
   sheetEmpty: 'There’s nothing in this sheet.',
   sheetQuoteUnclosed: 'Row {{row}} opens a quotation mark that is never closed.',

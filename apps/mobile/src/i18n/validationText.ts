@@ -22,6 +22,7 @@ export const validationText = {
   shieldDuration: 'Enter whole hours, from 1 to {{limit}}.',
   shieldEnded: 'That shield would have dropped already. Check the start.',
   shieldStartInFuture: 'The start can’t be in the future.',
+  startInPast: 'That time has passed. Choose a later one.',
   tagFormat: 'Use 2 to 5 letters or digits, such as WOLF.',
   timeZoneUnknown: 'Choose a timezone from the list.',
   tooLong: 'Use at most {{limit}} characters.',

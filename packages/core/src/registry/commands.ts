@@ -15,6 +15,10 @@ import * as mergeCommands from '../members/merge/mergeCommands.ts';
 import * as noteCommands from '../members/noteCommands.ts';
 import * as powerCommands from '../members/powerCommands.ts';
 import * as notificationCommands from '../notifications/notificationCommands.ts';
+import * as pactCommands from '../pacts/pactCommands.ts';
+import * as scheduledEventCommands from '../scheduledEvents/scheduledEventCommands.ts';
+import * as objectiveCommands from '../season/objectiveCommands.ts';
+import * as seasonCommands from '../season/seasonCommands.ts';
 import * as shieldCommands from '../shields/shieldCommands.ts';
 import * as planCommands from '../plans/planCommands.ts';
 import * as savedPlanCommands from '../plans/savedPlanCommands.ts';
@@ -42,12 +46,16 @@ export const COMMANDS = [
   ...Object.values(mergeCommands),
   ...Object.values(noteCommands),
   ...Object.values(notificationCommands),
+  ...Object.values(objectiveCommands),
+  ...Object.values(pactCommands),
   ...Object.values(planCommands),
   ...Object.values(powerCommands),
   ...Object.values(profileCommands),
   ...Object.values(resultCommands),
   ...Object.values(rosterCommands),
   ...Object.values(savedPlanCommands),
+  ...Object.values(scheduledEventCommands),
+  ...Object.values(seasonCommands),
   ...Object.values(shieldCommands),
   ...Object.values(signupCommands),
   ...Object.values(templateCommands),

@@ -71,6 +71,16 @@ export const REFUSAL_CODES = [
   'planEmpty',
   'savedPlansFull',
 
+  // Pacts, seasons and scheduled events
+  'eventRescheduled',
+  'pactExists',
+  'pactWithOwnAlliance',
+  'tooManyEvents',
+  'tooManyObjectives',
+  'tooManyPacts',
+  'tooManySkips',
+  'tooManyTargets',
+
   // Spreadsheets
   'sheetEmpty',
   'sheetQuoteUnclosed',

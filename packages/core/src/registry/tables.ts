@@ -9,9 +9,12 @@ import { kudosCounts, kudosSenders, pendingKudos, receivedKudos } from '../kudos
 import { matchTemplates } from '../matchTemplates/tables.ts';
 import { memberChanges, memberMerges, memberNotes, members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
+import { pacts } from '../pacts/tables.ts';
 import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
+import { scheduledEvents } from '../scheduledEvents/tables.ts';
 import { scores } from '../scores/tables.ts';
+import { objectives, seasonStarts, territoryTargets } from '../season/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signupReminders, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
 import { phaseAlerts, themeCorrections } from '../timers/tables.ts';
@@ -42,6 +45,8 @@ export const TABLES: readonly Table[] = [
   members,
   minimums,
   mutedCategories,
+  objectives,
+  pacts,
   pendingKudos,
   phaseAlerts,
   planAssignments,
@@ -49,13 +54,16 @@ export const TABLES: readonly Table[] = [
   receivedKudos,
   rosterSlots,
   savedPlans,
+  scheduledEvents,
   scores,
+  seasonStarts,
   shieldReminders,
   shields,
   signupReminders,
   signups,
   standingAvailabilities,
   stormMatches,
+  territoryTargets,
   themeCorrections,
   timeOffPeriods,
   trainDays,
