@@ -86,6 +86,8 @@ export class TestServer {
       databaseUrl: getDatabaseUrl(this.databaseName),
       services: { ...this.fakes, clock: this.clock, ...this.options.services },
       logger: { stream: { write: (line: string) => void this.logLines.push(line) } },
+      // Tests call a periodic job's function themselves, at a time that they choose.
+      hasScheduler: false,
       allowedOrigins: [/^http:\/\/127\.0\.0\.1:\d+$/],
     });
     this.url = await this.runningServer.app.listen({ host: '127.0.0.1', port });

@@ -35,6 +35,8 @@ export interface ServerOptions {
   readonly allowedOrigins?: (string | RegExp)[];
   /** Addresses or CIDR ranges of reverse proxies whose `X-Forwarded-For` header is believed. */
   readonly trustedProxies?: string[];
+  /** Whether this process triggers periodic jobs. They follow the system clock, not `services.clock`. Default: true. */
+  readonly hasScheduler?: boolean;
 }
 
 export interface Server {
@@ -57,7 +59,11 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const pool = createPool(options.databaseUrl, (error) => app.log.warn(error, 'PostgreSQL connection failed'));
   const database = createDatabase(pool);
   await migrateDatabase(database);
-  const jobs = await JobQueue.start(pool, app.log);
+  const jobs = await JobQueue.start(
+    pool,
+    (error) => app.log.error(error, 'The job queue failed'),
+    options.hasScheduler ?? true,
+  );
   const context: ServerContext = { ...options.services, database, pool, jobs, logger: app.log };
   app.addHook('onClose', async () => {
     await jobs.stop();

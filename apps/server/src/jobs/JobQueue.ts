@@ -1,5 +1,4 @@
 import type { AllianceEvent } from '@alliance/core/registry/events';
-import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Database } from '../database/database.ts';
@@ -20,9 +19,10 @@ export class JobQueue {
     this.boss = boss;
   }
 
-  static async start(pool: pg.Pool, logger: FastifyBaseLogger): Promise<JobQueue> {
-    const boss = new PgBoss({ connectionString: pool.options.connectionString, max: 3 });
-    boss.on('error', (error) => logger.error(error, 'The job queue failed'));
+  /** With `hasScheduler` false, this process never triggers the jobs that `schedule` declares. */
+  static async start(pool: pg.Pool, onError: (error: Error) => void, hasScheduler: boolean): Promise<JobQueue> {
+    const boss = new PgBoss({ connectionString: pool.options.connectionString, max: 3, schedule: hasScheduler });
+    boss.on('error', onError);
     await boss.start();
     return new JobQueue(boss);
   }

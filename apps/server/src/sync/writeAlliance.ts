@@ -11,6 +11,8 @@ import { writeChanges } from '../database/writeChanges.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { notifyChange } from './changeChannel.ts';
 
+export type WriteServices = Pick<ServerContext, 'database' | 'clock' | 'jobs'>;
+
 /**
  * Serializes the writes of one alliance. Read the actor in a later statement: a query that joins the locked row
  * returns the rank from before the lock was granted.
@@ -27,13 +29,13 @@ export async function lockAlliance(transaction: Database, allianceId: string): P
 /** One version of an alliance. It is the only way in which a record table changes. The alliance must be locked. */
 export class AllianceWrite {
   readonly context: WriteContext;
-  private readonly server: ServerContext;
+  private readonly server: WriteServices;
   private readonly transaction: Database;
   private readonly allianceId: string;
   private readonly records: BufferedStore;
   private readonly events: AllianceEvent[] = [];
 
-  constructor(server: ServerContext, transaction: Database, allianceId: string) {
+  constructor(server: WriteServices, transaction: Database, allianceId: string) {
     this.server = server;
     this.transaction = transaction;
     this.allianceId = allianceId;
@@ -74,7 +76,7 @@ export class AllianceWrite {
 
 /** Runs `write` in a locked transaction, for a change that no member makes. */
 export function writeAlliance<TResult>(
-  server: ServerContext,
+  server: WriteServices,
   allianceId: string,
   write: (context: WriteContext, transaction: Database) => Promise<TResult>,
 ): Promise<TResult> {
@@ -89,7 +91,7 @@ export function writeAlliance<TResult>(
 
 /** Runs `write` for a route, with the caller's rank as it stands under the lock. */
 export function writeAllianceAsMember<TResult>(
-  server: ServerContext,
+  server: WriteServices,
   caller: Caller,
   write: (context: CommandContext, transaction: Database) => Promise<TResult>,
 ): Promise<TResult> {
