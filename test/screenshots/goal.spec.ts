@@ -14,7 +14,7 @@ test('a goal from empty to reached', async ({ openPhone }) => {
   await phone.getText('VS points').click();
   await phone.getField('Weekly target').fill('110M');
   await phone.getButton('Save').click();
-  await expect(phone.getText('Past weeks')).toBeVisible();
+  await expect(phone.getButton('Change goal')).toBeVisible();
   await phone.capture('goal-progress');
 
   await phone.getButton('Change goal').click();
@@ -23,4 +23,10 @@ test('a goal from empty to reached', async ({ openPhone }) => {
   await phone.getButton('Save').click();
   await expect(phone.getText('Reached')).toBeVisible();
   await phone.capture('goal-reached');
+});
+
+test('past weeks with a raised target', async ({ openPhone }) => {
+  const phone = await openPhone('member', '/goal');
+  await expect(phone.getText('Past weeks')).toBeVisible();
+  await phone.capture('goal-past-weeks');
 });

@@ -1,4 +1,6 @@
 import { setDonations, setVsPoints } from '@alliance/core/contributions/contributionCommands';
+import { vsRecords } from '@alliance/core/contributions/tables';
+import { getVsTotalsByMemberId } from '@alliance/core/contributions/contributionQueries';
 import { EXPORT_TABLE_NAMES, type ExportRequest, type ExportTableName } from '@alliance/core/exports/exportTables';
 import type { Row } from '@alliance/core/imports/sheet';
 import { getNameKey, MemberNameSchema } from '@alliance/core/members/names';
@@ -8,7 +10,8 @@ import { MAX_AMOUNT } from '@alliance/core/numbers/parseAmount';
 import { setMatchScores } from '@alliance/core/storms/resultCommands';
 import { importRows, previewRows } from '@alliance/core/testing/importSheet';
 import { TestAlliance } from '@alliance/core/testing/TestAlliance';
-import { createExportFile } from '@alliance/server/spreadsheets/createExportFile';
+import { addWeeks } from '@alliance/core/time/calendar';
+import { createExportFiles } from '@alliance/server/spreadsheets/createExportFiles';
 import { readSpreadsheet } from '@alliance/server/spreadsheets/readSpreadsheet';
 import * as fc from 'fast-check';
 import * as v from 'valibot';
@@ -85,10 +88,11 @@ async function createAlliance(players: readonly Player[]): Promise<TestAlliance>
 }
 
 function exportText(alliance: TestAlliance, table: ExportTableName, delimiter: ExportRequest['delimiter']): string {
-  return createExportFile(alliance.view, { table, delimiter }, alliance.currentTime).text;
+  return createExportFiles(alliance.view, { table, delimiter }, alliance.currentTime)[0]?.text ?? '';
 }
 
 async function readRows(text: string): Promise<readonly Row[]> {
+  if (text === '') return [];
   return (await readSpreadsheet(createUpload(Buffer.from(text))))[0]?.rows ?? [];
 }
 
@@ -150,3 +154,31 @@ test('namesakes import back unchanged', async () => {
 
   expect(entries.map(({ status }) => status)).toEqual(['unchanged', 'unchanged']);
 });
+
+test('a VS day that is corrected in the file changes the week’s total', async () => {
+  const alliance = await createAlliance([]);
+  const week = '2027-01-11';
+  const memberId = alliance.leader.id;
+  alliance.put(vsRecords, { memberId, week, dailyPoints: [1000, 2000, null, null, null, null], weeklyPoints: null });
+
+  await importRows(alliance, await readRows(exportText(alliance, 'vs', 'comma').replace(',2000,', ',5000,')));
+
+  expect(getVsTotalsByMemberId(alliance.view, week).get(memberId)).toBe(6000);
+});
+
+test('splits an export that exceeds the import’s limits into files that are within them', async () => {
+  const alliance = await createAlliance([]);
+  for (let memberIndex = 0; memberIndex < 100; memberIndex += 1) {
+    const { id: memberId } = alliance.addMember();
+    for (let weekIndex = 0; weekIndex < 70; weekIndex += 1) {
+      const week = addWeeks('2027-01-04', -weekIndex);
+      alliance.put(vsRecords, { memberId, week, dailyPoints: [1e6, 2e6, 3e6, 4e6, 5e6, 6e6], weeklyPoints: null });
+    }
+  }
+  const newAlliance = await createAlliance([]);
+
+  const files = createExportFiles(alliance.view, { table: 'vs', delimiter: 'comma' }, alliance.currentTime);
+  for (const { text } of files) await importRows(newAlliance, await readRows(text));
+
+  expect([files.length, newAlliance.view.list(vsRecords).length]).toEqual([2, 7000]);
+}, 60_000);

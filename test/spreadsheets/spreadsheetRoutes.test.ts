@@ -90,8 +90,12 @@ test('exports the history since a date', async () => {
   const reply = await leader.request('GET', `/alliances/${leader.allianceId}/spreadsheets?${query}`);
 
   expect(reply.body).toEqual({
-    fileName: 'WOLF-donations-2027-01-11.csv',
-    text: '\uFEFFName;Week;Donations\r\nKestrel;2026-01-05;900\r\n',
-    rowCount: 1,
+    files: [
+      {
+        fileName: 'WOLF-donations-2027-01-11.csv',
+        text: '\uFEFFName;Week;Donations\r\nKestrel;2026-01-05;900\r\n',
+        rowCount: 1,
+      },
+    ],
   });
 });

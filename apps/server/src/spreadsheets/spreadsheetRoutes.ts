@@ -11,7 +11,7 @@ import type { Database } from '../database/database.ts';
 import { PostgresRecordSource } from '../database/PostgresRecordSource.ts';
 import { createRateLimit } from '../http/rateLimit.ts';
 import type { ServerContext } from '../serverContext.ts';
-import { createExportFile } from './createExportFile.ts';
+import { createExportFiles } from './createExportFiles.ts';
 import { readSpreadsheetInWorker } from './readSpreadsheetInWorker.ts';
 
 /** Leaves room for Base64 and JSON escapes, so that a file just over the limit gets the refusal that states it. */
@@ -39,7 +39,7 @@ export function registerSpreadsheetRoutes(app: FastifyInstance, context: ServerC
     const allianceId = await authorizeOfficer(request);
     const exportRequest = parseInput(ExportRequestSchema, request.query);
     const view = await loadExportRecords(context.database, allianceId, exportRequest);
-    return createExportFile(view, exportRequest, context.clock.getCurrentTime());
+    return { files: createExportFiles(view, exportRequest, context.clock.getCurrentTime()) };
   });
 }
 

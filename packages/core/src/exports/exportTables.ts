@@ -28,16 +28,19 @@ export const ExportRequestSchema = v.object({
 });
 export type ExportRequest = v.InferOutput<typeof ExportRequestSchema>;
 
-export const ExportFileSchema = v.object({ fileName: v.string(), text: v.string(), rowCount: v.number() });
+const ExportFileSchema = v.object({ fileName: v.string(), text: v.string(), rowCount: v.number() });
 export type ExportFile = v.InferOutput<typeof ExportFileSchema>;
 
+/** No file for a table without rows, and several for one that exceeds the import's limits. */
+export const ExportReplySchema = v.object({ files: v.array(ExportFileSchema) });
+
 /** Null is a blank cell: no record, which differs from zero. */
-type ExportCell = string | number | null;
+export type ExportCell = string | number | null;
 
 interface ExportTable {
   /** The tables that `listRows` reads, apart from the members and the alliance's profile. */
   readonly sourceTables: readonly Table[];
-  /** The titles after "Name". The import recognizes each of them. */
+  /** The titles after "Name". The import recognizes each of them, except that of a computed column. */
   readonly titles: readonly string[];
   /** Rows are sorted by their first cell and then by name. */
   readonly listRows: (view: RecordView, currentTime: Timestamp) => { memberId: string; cells: ExportCell[] }[];
@@ -68,11 +71,12 @@ export const EXPORT_TABLES: Record<ExportTableName, ExportTable> = {
   },
   vs: {
     sourceTables: [vsRecords],
-    titles: ['Week', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'VS total'],
+    // Importing the computed sum as a weekly total would hide a day that was corrected in the file.
+    titles: ['Week', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Weekly VS', 'Counted'],
     listRows: (view) =>
       view.list(vsRecords).map((record) => ({
         memberId: record.memberId,
-        cells: [record.week, ...record.dailyPoints, getVsTotal(record)],
+        cells: [record.week, ...record.dailyPoints, record.weeklyPoints, getVsTotal(record)],
       })),
   },
   scores: {

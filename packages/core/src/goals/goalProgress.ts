@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy.js';
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 import { allianceProfiles } from '../alliance/tables.ts';
 import { donations, vsRecords } from '../contributions/tables.ts';
@@ -7,11 +9,12 @@ import { scores, type Score } from '../scores/tables.ts';
 import { stormMatches } from '../storms/tables.ts';
 import { addWeeks, type CalendarDate } from '../time/calendar.ts';
 import { getZonedTimestamp, SERVER_TIME_ZONE } from '../time/timeZone.ts';
-import type { Goal } from './tables.ts';
+import { goals, type Goal } from './tables.ts';
 
 type GoalSubject = Pick<Goal, 'memberId' | 'metric'>;
 
 export interface GoalProgress {
+  readonly goal: Goal;
   readonly week: CalendarDate;
   /** Null means "no record", which differs from a recorded zero. */
   readonly value: number | null;
@@ -48,5 +51,27 @@ export function getGoalProgress(view: RecordView, goal: Goal, week: CalendarDate
   const value = getGoalValue(view, goal, week);
   const isReached = value !== null && value >= goal.target;
   const percent = isReached ? 100 : Math.min(99, Math.round(((value ?? 0) / goal.target) * 100));
-  return { week, value, percent, isReached };
+  return { goal, week, value, percent, isReached };
+}
+
+export function findCurrentGoal(view: RecordView, memberId: string): Goal | undefined {
+  return maxBy(view.listBy(goals, 'memberId', memberId), 'startWeek');
+}
+
+/** Measures each of the `weekCount` weeks before `currentWeek` against its own goal, latest first. */
+export function listPastProgress(
+  view: RecordView,
+  memberId: string,
+  currentWeek: CalendarDate,
+  weekCount: number,
+): GoalProgress[] {
+  const memberGoals = view.listBy(goals, 'memberId', memberId);
+  return range(1, weekCount + 1).flatMap((offset) => {
+    const week = addWeeks(currentWeek, -offset);
+    const goal = maxBy(
+      memberGoals.filter(({ startWeek }) => startWeek <= week),
+      'startWeek',
+    );
+    return goal ? [getGoalProgress(view, goal, week)] : [];
+  });
 }

@@ -8,15 +8,21 @@ export type GoalMetric = v.InferOutput<typeof GoalMetricSchema>;
 
 export const GoalTargetSchema = v.pipe(AmountSchema, v.minValue(1, 'aboveZero'));
 
-const GoalSchema = v.object({ memberId: v.string(), metric: GoalMetricSchema, target: v.number() });
+const GoalSchema = v.object({
+  memberId: v.string(),
+  /** A Monday in the alliance time zone. */
+  startWeek: v.string(),
+  metric: GoalMetricSchema,
+  target: v.number(),
+});
 
-/** A weekly target. */
+/** A weekly target, which holds from `startWeek` until the member's next goal. */
 export type Goal = v.InferOutput<typeof GoalSchema>;
 
 export const goals = defineTable({
   name: 'goals',
   schema: GoalSchema,
-  keyFields: ['memberId'],
-  indexFields: [],
+  keyFields: ['memberId', 'startWeek'],
+  indexFields: ['memberId'],
   readers: 'owner',
 });

@@ -1,3 +1,5 @@
+import minBy from 'lodash/minBy.js';
+import partition from 'lodash/partition.js';
 import { isOfficer } from '../members/ranks.ts';
 import { members, type Member } from '../members/tables.ts';
 import { areSignupsOpen, getMatchState } from '../storms/matchState.ts';
@@ -6,7 +8,7 @@ import { rosterSlots, signups, stormMatches, type RosterRole, type StormMatch } 
 import { addMinutes, MINUTES_PER_DAY } from '../time/timestamp.ts';
 import type { BaseHubItem, HubContext } from './hubItem.ts';
 
-/** An older match without a result is left to the Events tab. */
+/** Older matches without a result share one item, so that they cannot crowd out the rest. */
 const RESULT_WINDOW_MINUTES = 14 * MINUTES_PER_DAY;
 const DRAFT_WINDOW_MINUTES = 3 * MINUTES_PER_DAY;
 /** This close to the start, a roster is due even while sign-ups are open. */
@@ -20,17 +22,32 @@ export type StormHubItem = BaseHubItem & { readonly match: StormMatch } & (
     | { readonly type: 'unconfirmedRoster'; readonly availableCount: number }
     | { readonly type: 'withdrawnStarter'; readonly member: Member; readonly replacement: Member | undefined }
     | { readonly type: 'unrecordedResult' }
+    | { readonly type: 'overdueResults'; readonly count: number }
   );
 
 export function listStormItems(context: HubContext): StormHubItem[] {
   const oldestStart = addMinutes(context.currentTime, -RESULT_WINDOW_MINUTES);
-  return context.view
-    .list(stormMatches)
-    .filter((match) => !match.isClosed && match.startsAt >= oldestStart)
-    .flatMap((match) => [
-      ...listOwnItems(context, match),
-      ...(isOfficer(context.actor) ? listOfficerItems(context, match) : []),
-    ]);
+  const [recentMatches, oldMatches] = partition(
+    context.view.list(stormMatches).filter((match) => !match.isClosed),
+    (match) => match.startsAt >= oldestStart,
+  );
+  const ownItems = recentMatches.flatMap((match) => listOwnItems(context, match));
+  if (!isOfficer(context.actor)) return ownItems;
+  return [
+    ...ownItems,
+    ...recentMatches.flatMap((match) => listOfficerItems(context, match)),
+    ...listOverdueResults(oldMatches),
+  ];
+}
+
+/** The item leads to the oldest match. A draft that nobody opened or recorded did not take place. */
+function listOverdueResults(oldMatches: readonly StormMatch[]): StormHubItem[] {
+  const heldMatches = oldMatches.filter((match) => match.preparation !== 'draft' || match.result !== null);
+  const match = minBy(heldMatches, 'startsAt');
+  if (!match) return [];
+  return [
+    { type: 'overdueResults', key: match.id, match, section: 'needsYou', dueAt: null, count: heldMatches.length },
+  ];
 }
 
 function listOwnItems({ view, actor: { memberId }, currentTime }: HubContext, match: StormMatch): StormHubItem[] {

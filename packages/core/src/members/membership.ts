@@ -1,5 +1,6 @@
 import { accountLinks } from '../alliance/tables.ts';
 import { deleteMemberTimeOff } from '../attendance/timeOff.ts';
+import { deleteGoals } from '../goals/deleteGoals.ts';
 import { deleteMemberPins } from '../hive/pinWrites.ts';
 import { deleteAlertRecords } from '../notifications/deleteAlertRecords.ts';
 import type { WriteContext } from '../records/command.ts';
@@ -86,6 +87,7 @@ export async function removeAccountLink(records: RecordStore, member: Member): P
   await requireNotLastLeader(records, member);
   for (const link of await records.listBy(accountLinks, 'memberId', member.id)) records.delete(accountLinks, link);
   await deleteAlertRecords(records, member.id);
+  await deleteGoals(records, member.id);
   const unlinkedMember = { ...member, hasAccount: false };
   records.put(members, unlinkedMember);
   return unlinkedMember;

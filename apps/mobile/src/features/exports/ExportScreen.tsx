@@ -1,9 +1,11 @@
 import {
   EXPORT_TABLE_NAMES,
-  ExportFileSchema,
+  ExportReplySchema,
+  type ExportFile,
   type ExportRequest,
   type ExportTableName,
 } from '@alliance/core/exports/exportTables';
+import { formatAmount } from '@alliance/core/numbers/formatAmount';
 import { addWeeks } from '@alliance/core/time/calendar';
 import { getGameWeek } from '@alliance/core/time/gameTime';
 import { t } from 'i18next';
@@ -20,6 +22,7 @@ import { useServices } from '../../services.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { RowGroup } from '../../ui/Card.tsx';
 import { SegmentedControl } from '../../ui/choices.tsx';
+import { useDialogs } from '../../ui/dialogs.tsx';
 import { StackHeader } from '../../ui/headers.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -51,20 +54,45 @@ function getRegionalDelimiter(): ExportRequest['delimiter'] {
 export const ExportScreen = observer(function ExportScreen(): ReactElement {
   const alliance = useAlliance();
   const { sharing, showToast } = useServices();
+  const { showMenu } = useDialogs();
   const { errorMessage, runRequest } = useRequest();
   const [weekCount, setWeekCount] = useState<number>(Infinity);
   const [delimiter, setDelimiter] = useState(getRegionalDelimiter);
 
+  function shareFile({ fileName, text }: ExportFile): Promise<void> {
+    return sharing.shareFile({ name: fileName, mimeType: 'text/csv', contents: text });
+  }
+
+  /** The share sheet takes one file, so the menu comes back after each. */
+  function showParts(files: readonly ExportFile[]): void {
+    showMenu({
+      title: t('exports.parts.title', { count: files.length }),
+      message: t('exports.parts.message'),
+      items: files.map((file, index) => ({
+        label: t('exports.parts.label', { number: index + 1 }),
+        detail: t('exports.parts.detail', { rowCount: formatAmount(file.rowCount) }),
+        icon: Share,
+        onPress: () =>
+          runRequest(async () => {
+            await shareFile(file);
+            showParts(files);
+          }),
+      })),
+    });
+  }
+
   async function exportTable(table: ExportTableName): Promise<void> {
     const currentWeek = getGameWeek(alliance.clock.getCurrentTime(), alliance.profile.resetTime);
     const since = Number.isFinite(weekCount) ? `&since=${addWeeks(currentWeek, -weekCount)}` : '';
-    const { fileName, text, rowCount } = await alliance.api.request({
+    const { files } = await alliance.api.request({
       method: 'GET',
       path: `/alliances/${alliance.id}/spreadsheets?table=${table}&delimiter=${delimiter}${since}`,
-      reply: ExportFileSchema,
+      reply: ExportReplySchema,
     });
-    if (rowCount === 0) showToast({ kind: 'info', title: t('exports.nothing') });
-    else await sharing.shareFile({ name: fileName, mimeType: 'text/csv', contents: text });
+    const [firstFile] = files;
+    if (!firstFile) showToast({ kind: 'info', title: t('exports.nothing') });
+    else if (files.length === 1) await shareFile(firstFile);
+    else showParts(files);
   }
 
   return (

@@ -16,5 +16,11 @@ export const exportsText = {
   delimiters: { comma: 'Comma', semicolon: 'Semicolon' },
   delimiterHint: 'If Excel puts everything in one column, export again with the other separator.',
   note: 'A blank cell means no record. You can edit a file and import it again.',
+  parts: {
+    title: 'This export has {{count}} files',
+    message: 'It’s split, oldest first, so that each file can be imported again.',
+    label: 'Part {{number}}',
+    detail: '{{rowCount}} rows',
+  },
   nothing: 'Nothing recorded in this period',
 } as const;

@@ -1,6 +1,6 @@
 import { removeGoal, setGoal } from '@alliance/core/goals/goalCommands';
-import { getGoalValue } from '@alliance/core/goals/goalProgress';
-import { GoalMetricSchema, goals, GoalTargetSchema } from '@alliance/core/goals/tables';
+import { findCurrentGoal, getGoalValue } from '@alliance/core/goals/goalProgress';
+import { GoalMetricSchema, GoalTargetSchema } from '@alliance/core/goals/tables';
 import { formatAmount, formatCompactAmount } from '@alliance/core/numbers/formatAmount';
 import { AmountTextSchema } from '@alliance/core/numbers/parseAmount';
 import { addWeeks } from '@alliance/core/time/calendar';
@@ -31,7 +31,7 @@ export const GoalFormScreen = observer(function GoalFormScreen(): ReactElement {
   const alliance = useAlliance();
   const { confirm } = useDialogs();
   const { memberId } = alliance.actor;
-  const goal = alliance.view.get(goals, { memberId });
+  const goal = findCurrentGoal(alliance.view, memberId);
   const { control, handleSubmit, formState } = useForm<
     v.InferInput<typeof GoalFormSchema>,
     unknown,

@@ -1,11 +1,15 @@
-import { getGoalProgress, type GoalProgress } from '@alliance/core/goals/goalProgress';
+import {
+  findCurrentGoal,
+  getGoalProgress,
+  listPastProgress,
+  type GoalProgress,
+} from '@alliance/core/goals/goalProgress';
 import { goals, type Goal } from '@alliance/core/goals/tables';
 import { formatAmount, formatCompactAmount } from '@alliance/core/numbers/formatAmount';
 import { addWeeks, type CalendarDate } from '@alliance/core/time/calendar';
 import { getZonedWeek } from '@alliance/core/time/timeZone';
 import { router } from 'expo-router';
 import { t } from 'i18next';
-import range from 'lodash/range.js';
 import Check from 'lucide-react-native/icons/check';
 import Target from 'lucide-react-native/icons/target';
 import { observer } from 'mobx-react-lite';
@@ -37,7 +41,7 @@ interface GoalWeekProps {
 
 export const GoalScreen = observer(function GoalScreen(): ReactElement {
   const { view, actor, clock, profile } = useAlliance();
-  const goal = view.get(goals, { memberId: actor.memberId });
+  const goal = findCurrentGoal(view, actor.memberId);
   const currentWeek = getZonedWeek(clock.observeMinute(), profile.timeZone);
   const header = <StackHeader title={t('goal.weeklyGoal')} />;
   const openForm = (): void => router.push('/goal/edit');
@@ -88,11 +92,8 @@ const CurrentWeekCard = observer(function CurrentWeekCard({ goal, currentWeek }:
 });
 
 const PastWeeks = observer(function PastWeeks({ goal, currentWeek }: GoalWeekProps): ReactElement | null {
-  const { view, ownMember, profile } = useAlliance();
-  const joinWeek = getZonedWeek(ownMember.tenures[0]?.joinedAt ?? profile.createdAt, profile.timeZone);
-  const weeks = range(1, PAST_WEEK_COUNT + 1)
-    .map((weekCount) => getGoalProgress(view, goal, addWeeks(currentWeek, -weekCount)))
-    .filter(({ week, value }) => week >= joinWeek || value !== null);
+  const { view } = useAlliance();
+  const weeks = listPastProgress(view, goal.memberId, currentWeek, PAST_WEEK_COUNT);
   if (weeks.length === 0) return null;
   const reachedCount = weeks.filter(({ isReached }) => isReached).length;
   return (
@@ -107,11 +108,17 @@ const PastWeeks = observer(function PastWeeks({ goal, currentWeek }: GoalWeekPro
 });
 
 function PastWeekRow({ progress }: { readonly progress: GoalProgress }): ReactElement {
-  const { week, value, percent, isReached } = progress;
+  const { goal, week, value, percent, isReached } = progress;
+  const metric = t(`goal.metrics.${goal.metric}`);
+  const target = formatCompactAmount(goal.target);
   return (
     <ListRow
       title={t('goal.weekOf', { date: formatDayAndMonth(week) })}
-      subtitle={value === null ? undefined : formatAmount(value)}
+      subtitle={
+        value === null
+          ? t('goal.pastTarget', { metric, target })
+          : t('goal.pastResult', { metric, target, value: formatCompactAmount(value) })
+      }
       leading={
         <ProgressRing fraction={percent / 100} color={isReached ? 'success' : 'accent'} size={36}>
           {isReached && <Check size={16} color={colors.success} />}

@@ -18,7 +18,10 @@ export const goalText = {
   pastWeeks: 'Past weeks',
   reachedCount: 'Reached in {{reachedCount}} of {{count}}',
   weekOf: 'Week of {{date}}',
-  pastHint: 'Measured against today’s target, from the results that officers record. Only you see your goal.',
+  pastTarget: '{{metric}} · target {{target}}',
+  pastResult: '{{metric}} · {{value}} of {{target}}',
+  pastHint:
+    'It fills up from the results that officers record, and each finished week keeps the target it had. Only you see your goal.',
   empty: {
     title: 'Set a weekly goal',
     message: 'Choose what to aim for. It fills up from your recorded results, and only you see it.',
@@ -33,6 +36,6 @@ export const goalText = {
     lastWeekHint: 'Last week you had {{amount}}. You can type K, M or G.',
     remove: 'Remove goal',
     removeTitle: 'Remove your goal?',
-    removeMessage: 'Your recorded results stay.',
+    removeMessage: 'Its past weeks go too. Your recorded results stay.',
   },
 } as const;

@@ -1,5 +1,4 @@
-import { getGoalProgress } from '@alliance/core/goals/goalProgress';
-import { goals } from '@alliance/core/goals/tables';
+import { findCurrentGoal, getGoalProgress } from '@alliance/core/goals/goalProgress';
 import { formatCompactAmount } from '@alliance/core/numbers/formatAmount';
 import { getShieldStatus } from '@alliance/core/shields/shield';
 import { getZonedWeek } from '@alliance/core/time/timeZone';
@@ -91,7 +90,7 @@ function formatTarget(target: number): string {
 
 const GoalTile = observer(function GoalTile(): ReactElement {
   const { view, actor, clock, profile } = useAlliance();
-  const goal = view.get(goals, { memberId: actor.memberId });
+  const goal = findCurrentGoal(view, actor.memberId);
   const tile = { label: t('goal.title'), icon: Target, color: 'accent' } as const;
   if (!goal) return <Tile {...tile} href="/goal/edit" value={t('hub.goal.none')} detail={t('hub.goal.set')} />;
   const { value, percent, isReached } = getGoalProgress(

@@ -25,6 +25,7 @@ export function describeHubItem(item: HubItem, context: HubRowContext): HubRow {
     case 'availableForMatch':
     case 'draftMatch':
     case 'openSignup':
+    case 'overdueResults':
     case 'rosterSlot':
     case 'unconfirmedRoster':
     case 'unrecordedResult':

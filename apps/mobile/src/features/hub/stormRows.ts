@@ -74,10 +74,11 @@ export function describeStormItem(item: StormHubItem, context: HubRowContext): H
     case 'withdrawnStarter':
       return { icon: UserX, color: 'danger', href: getHref('roster'), ...describeWithdrawal(item, context) };
     case 'unrecordedResult':
+    case 'overdueResults':
       return {
         ...row,
         icon: Trophy,
-        title: t('hub.storm.result'),
+        title: item.type === 'overdueResults' ? t('hub.storm.overdue', { count: item.count }) : t('hub.storm.result'),
         subtitle: t('hub.storm.resultDetail', { match, day: formatLocalDay(startsAt, currentTime) }),
         href: getHref('results'),
       };

@@ -34,6 +34,8 @@ export const hubText = {
     replaceLabel: 'Swap in {{replacement}} for {{name}}',
     replaced: '{{replacement}} starts instead of {{name}}',
     result: 'Record the result',
+    overdue_one: 'An older result is missing',
+    overdue_other: '{{count}} older results are missing',
     resultDetail: '{{match}} · {{day}}',
     postCovering: 'if {{name}} is out',
     noPost: 'See the roster',

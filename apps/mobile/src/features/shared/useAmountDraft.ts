@@ -1,9 +1,7 @@
 import { formatAmount } from '@alliance/core/numbers/formatAmount';
 import { parseAmount } from '@alliance/core/numbers/parseAmount';
-import * as v from 'valibot';
 import { useAlliance } from '../shell/contexts.ts';
-
-const EditedTextsSchema = v.record(v.string(), v.string());
+import { CellEditsSchema, omitObsoleteEdits, type CellEdits } from './cellEdits.ts';
 
 export interface AmountDraft {
   /** The typed text of a cell, or else its stored value. */
@@ -23,20 +21,21 @@ export interface AmountDraft {
  */
 export function useAmountDraft(draftKey: string, getStoredValue: (cellKey: string) => number | null): AmountDraft {
   const { drafts } = useAlliance();
-  const getEditedTexts = (): Record<string, string> => drafts.get(draftKey, EditedTextsSchema) ?? {};
-  const editedTexts = getEditedTexts();
-  const cells = Object.entries(editedTexts).map(([cellKey, text]) => ({ cellKey, result: parseAmount(text) }));
+  const getEdits = (): CellEdits => omitObsoleteEdits(drafts.get(draftKey, CellEditsSchema) ?? {}, getStoredValue);
+  const edits = getEdits();
+  const cells = Object.entries(edits).map(([cellKey, { text }]) => ({ cellKey, result: parseAmount(text) }));
   const invalidCellKeys = cells.filter(({ result }) => !result.isValid).map(({ cellKey }) => cellKey);
   return {
     getText(cellKey) {
       const storedValue = getStoredValue(cellKey);
-      return editedTexts[cellKey] ?? (storedValue === null ? '' : formatAmount(storedValue));
+      return edits[cellKey]?.text ?? (storedValue === null ? '' : formatAmount(storedValue));
     },
-    setText: (cellKey, text) => drafts.set(draftKey, { ...getEditedTexts(), [cellKey]: text }),
+    setText: (cellKey, text) =>
+      drafts.set(draftKey, { ...getEdits(), [cellKey]: { text, baseValue: getStoredValue(cellKey) } }),
     changes: cells.flatMap(({ cellKey, result }) =>
       result.isValid && result.value !== getStoredValue(cellKey) ? [{ cellKey, value: result.value }] : [],
     ),
-    editedCellKeys: Object.keys(editedTexts),
+    editedCellKeys: Object.keys(edits),
     invalidCount: invalidCellKeys.length,
     invalidCellKeys,
     clear: () => drafts.delete(draftKey),
