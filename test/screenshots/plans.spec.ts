@@ -1,9 +1,9 @@
 import path from 'node:path';
-import { setFaction } from '@alliance/core/plans/planCommands';
+import { assignPost, pairSubstitute, setFaction } from '@alliance/core/plans/planCommands';
 import { deleteSavedPlan } from '@alliance/core/plans/savedPlanCommands';
 import { savedPlans } from '@alliance/core/plans/tables';
 import { setBriefing } from '@alliance/core/storms/matchCommands';
-import { setWithdrawal } from '@alliance/core/storms/rosterCommands';
+import { setRosterRoles, setWithdrawal } from '@alliance/core/storms/rosterCommands';
 import type { Locator } from '@playwright/test';
 import { arrangeCanyonRoster } from '../browser/arrangeCanyon.ts';
 import { expect, test } from '../browser/fixtures.ts';
@@ -41,6 +41,14 @@ test('Desert map of an officer', async ({ openPhone, demo }) => {
   await phone.capture('plans-actions');
   await scrollToTop(phone.getText('Substitutes'));
   await phone.capture('plans-substitutes');
+  await phone.getButton('Covers anyone').first().click();
+  await expect(phone.getText('Anyone')).toBeVisible();
+  await phone.capture('plans-pairing-picker');
+  await phone.getButton('Close').click();
+  await phone.getButton('Clear the map').click();
+  await expect(phone.getText('Clear the map?')).toBeVisible();
+  await phone.capture('plans-clear');
+  await phone.getButton('Cancel').click();
 
   await demo.leader.execute(setWithdrawal, { matchId, memberId: demo.leader.memberId, hasWithdrawn: true });
   await expect(phone.getText(/^Kestrel can’t make it/)).toBeVisible();
@@ -75,6 +83,11 @@ test('Canyon plan from an empty map to the shared image', async ({ openPhone, de
   await phone.capture('plans-canyon-full');
   await scrollToTop(phone.getText('Your assignment'));
   await phone.capture('plans-judicators');
+  await phone.getButton('Remove Kestrel').last().click();
+  await phone.getButton('Appoint a Judicator').click();
+  await expect(phone.getField('Search members')).toBeVisible();
+  await phone.capture('plans-judicator-picker');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Kestrel' }).click();
   await phone.getButton('Faction').click();
   await phone.getButton('Dawnbreakers').click();
   await expect(phone.getText('Change the faction?')).toBeVisible();
@@ -102,9 +115,20 @@ test('strategies and saved plans', async ({ openPhone, demo }) => {
   await phone.getButton('Save plan').click();
   await expect(phone.getText('Fill this in.')).toBeVisible();
   await phone.capture('plans-saved');
+  await phone.getButton('Delete Friday standard').click();
+  await expect(phone.getText('Delete “Friday standard”?')).toBeVisible();
+  await phone.capture('plans-saved-delete');
+  await phone.getButton('Cancel').click();
   await phone.getButton(/^Friday standard/).click();
   await expect(phone.getText('Not starting this time')).toBeVisible();
   await phone.capture('plans-reuse');
+  await phone
+    .getButton(/ takes /)
+    .first()
+    .click();
+  await expect(phone.getText(/^In place of /)).toBeVisible();
+  await phone.capture('plans-successor-picker');
+  await phone.getButton('Close').click();
 
   for (const { id } of await demo.records.listBy(savedPlans, 'stormType', 'desert')) {
     await demo.leader.execute(deleteSavedPlan, { planId: id });
@@ -176,4 +200,20 @@ test('plan as a member sees it', async ({ openPhone, demo }) => {
   await phone.getTab('Briefing').click();
   await expect(phone.getText('No briefing yet')).toBeVisible();
   await phone.capture('briefing-member-empty');
+});
+
+test('plan as a substitute sees it', async ({ openPhone, demo }) => {
+  const matchId = await arrangeCanyonRoster(demo);
+  const { id: substituteId } = await demo.getMember('Pim');
+  const { id: starterId } = await demo.getMember('Tove');
+  await demo.leader.execute(setRosterRoles, { matchId, moves: [{ memberId: substituteId, role: 'sub' }] });
+  await demo.leader.execute(assignPost, { matchId, memberId: starterId, stageIndex: 0, postId: 'tower' });
+  await demo.leader.execute(assignPost, { matchId, memberId: starterId, stageIndex: 2, postId: 'lab' });
+  const phone = await openPhone('member', `/matches/${matchId}?tab=map`);
+  await expect(phone.getText(/^You’re a substitute/)).toBeVisible();
+  await phone.capture('plans-substitute-unpaired');
+
+  await demo.leader.execute(pairSubstitute, { matchId, substituteId, starterId });
+  await expect(phone.getText('You cover Tove')).toBeVisible();
+  await phone.capture('plans-substitute-paired');
 });

@@ -241,6 +241,47 @@ describe('session', () => {
     expect(await server.getRecords(leader.allianceId).list(signups)).toEqual([]);
   });
 
+  describe('on a phone that is restored from a backup, which omits the token', () => {
+    /** Makes the server see later commands from the stored client id, as the original phone would send them. */
+    async function restoreBackup(): Promise<void> {
+      await phone.session.stop();
+      await server.context.database
+        .insertInto('syncClients')
+        .values({ allianceId: leader.allianceId, userId: officer.id, clientId: readClientId(), lastSequence: 40 })
+        .execute();
+      await phone.services.keychain.deleteToken();
+      await phone.restart();
+      phone.setOffline(false);
+    }
+
+    function readClientId(): string {
+      const statement = phone.sqlite.prepare("select json ->> 'clientId' as id from settings where key = 'replica'");
+      return String(statement.get()?.id);
+    }
+
+    test('stops sharing a client id with the original phone', async () => {
+      const originalClientId = readClientId();
+      await restoreBackup();
+
+      await signInAs(officer);
+
+      expect(readClientId()).not.toBe(originalClientId);
+    });
+
+    test('saves a new write although the backup held a queue', async () => {
+      await signUpOffline();
+      await restoreBackup();
+      await signInAs(officer);
+
+      await phone.alliance.submit(setBriefing, { matchId: ownKey.matchId, briefing: 'Hold the Silo.' });
+      await phone.alliance.refresh();
+
+      expect(await server.getRecords(leader.allianceId).list(stormMatches)).toMatchObject([
+        { briefing: 'Hold the Silo.' },
+      ]);
+    });
+  });
+
   test('clears the cache on sign-out', async () => {
     await phone.session.signOut();
 

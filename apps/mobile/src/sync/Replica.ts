@@ -151,13 +151,15 @@ export class Replica {
     const settledCommands = this.listSettledCommands(outcome);
     const refusedCommands = settledCommands.filter((command) => command.refusal !== null);
     const acceptedCommands = settledCommands.filter((command) => command.refusal === null);
-    await this.save({ ...write, savedCommands: refusedCommands, deletedCommands: acceptedCommands });
+    // After the phone is restored from a backup, the server has seen higher sequence numbers than the stored one.
+    const state = { ...write.state, nextSequence: Math.max(write.state.nextSequence, (outcome?.sequence ?? 0) + 1) };
+    await this.save({ ...write, state, savedCommands: refusedCommands, deletedCommands: acceptedCommands });
 
     const settledSequences = new Set(settledCommands.map((command) => command.sequence));
     const commands = [...this.commands.filter(({ sequence }) => !settledSequences.has(sequence)), ...refusedCommands];
     commands.sort((first, second) => first.sequence - second.sequence);
-    if (write.isSnapshot) await this.publishSnapshot(write.state, commands, write.changes ?? []);
-    else await this.publishChanges(write.state, commands, write.changes ?? []);
+    if (write.isSnapshot) await this.publishSnapshot(state, commands, write.changes ?? []);
+    else await this.publishChanges(state, commands, write.changes ?? []);
     for (const command of settledCommands) this.onSettled(command);
   }
 

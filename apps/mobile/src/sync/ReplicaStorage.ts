@@ -46,6 +46,18 @@ export const CLEAR_REPLICA_STATEMENTS: readonly SqlStatement[] = [
   { sql: 'delete from drafts' },
 ];
 
+/**
+ * Gives the replica the id `clientId`, unless a queued command still needs the stored id to apply only once.
+ * A phone restored from a backup shares that id with the original, and the server would skip its sequence numbers.
+ */
+export function createClientIdStatement(clientId: string): SqlStatement {
+  return {
+    sql: `update settings set json = json_set(json, '$.clientId', ?)
+          where key = 'replica' and not exists (select 1 from commands where commands.json ->> 'refusal' is null)`,
+    parameters: [clientId],
+  };
+}
+
 /** The SQL behind a `Replica`. Records travel as one JSON parameter or row per table, since each native call is slow. */
 export class ReplicaStorage {
   private readonly database: SqlDatabase;

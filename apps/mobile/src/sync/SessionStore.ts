@@ -7,7 +7,7 @@ import { ApiClient, type ApiRequest } from './ApiClient.ts';
 import { migrateLocalDatabase } from './localSchema.ts';
 import { createSettingStatement, readSetting } from './localSettings.ts';
 import type { ShowNotice } from './notices.ts';
-import { CLEAR_REPLICA_STATEMENTS } from './ReplicaStorage.ts';
+import { CLEAR_REPLICA_STATEMENTS, createClientIdStatement } from './ReplicaStorage.ts';
 import { ServerClock } from './ServerClock.ts';
 import type { SyncServices } from './syncServices.ts';
 
@@ -76,6 +76,7 @@ export class SessionStore {
     await this.mutex.runExclusive(async () => {
       // The account is stored first, so that a crash cannot pair this token with another user's queue.
       await this.storeAccount(account);
+      await this.services.database.runTransaction([createClientIdStatement(this.services.createId())]);
       await this.services.keychain.setToken(token);
       this.api.token = token;
       await this.enterStoredState();

@@ -45,7 +45,8 @@ export function DialogHost({ children }: { readonly children: ReactNode }): Reac
   const dialogs = useMemo(() => createDialogs(setDialog), []);
   return (
     <DialogsContext value={dialogs}>
-      <View aria-hidden={dialog !== null} style={styles.content}>
+      {/* Without `collapsable`, hiding this view would create it natively and reparent the whole navigator. */}
+      <View aria-hidden={dialog !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
       {dialog}

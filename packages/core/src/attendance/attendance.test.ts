@@ -170,3 +170,15 @@ describe('getCandidateNote', () => {
     expect(await getNote(member)).toEqual({ type: expectedType });
   });
 });
+
+test.each([
+  { value: 1_900_000, expectedStatus: 'played' },
+  { value: 0, expectedStatus: 'noShow' },
+])('a no-show who then gets a score of $value is $expectedStatus', async ({ value, expectedStatus }) => {
+  const match = await alliance.addRosteredMatch(-1, [player]);
+  await alliance.setStatus(match, player, 'noShow');
+
+  await alliance.setScore(match, player, value);
+
+  expect(getAttendanceStatus(alliance.view, match, player.id)).toBe(expectedStatus);
+});

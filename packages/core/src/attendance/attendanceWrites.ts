@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { members } from '../members/tables.ts';
 import type { WriteContext } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
-import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
 import { requireMatchInReview } from '../storms/matchState.ts';
 import { rosterSlots, type StormMatch } from '../storms/tables.ts';
@@ -34,13 +33,4 @@ export async function putAttendance(
     if (status === null) records.delete(attendanceMarks, key);
     else records.put(attendanceMarks, { ...key, status, week: match.week });
   }
-}
-
-/** Call when a member's role changes, since only a starter can be a no-show. */
-export async function deleteNoShowMark(
-  records: RecordStore,
-  key: { matchId: string; memberId: string },
-): Promise<void> {
-  const mark = await records.get(attendanceMarks, key);
-  if (mark?.status === 'noShow') records.delete(attendanceMarks, key);
 }

@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 import type { StormType } from '../game/storms.ts';
 import { getPower } from '../members/power.ts';
+import { isOfficer, type Actor } from '../members/ranks.ts';
 import type { Member } from '../members/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
 import { getRosterGroups } from '../storms/rosterQueries.ts';
@@ -57,6 +58,13 @@ export function getLineup(view: RecordView, match: StormMatch, proposedAssignmen
     withdrawnStarters: allStarters.filter(hasWithdrawn),
     substitutes,
   };
+}
+
+/** Returns the stored lineup as `actor` sees it: until the roster is confirmed, only officers see its players. */
+export function getVisibleLineup(view: RecordView, match: StormMatch, actor: Actor): Lineup {
+  const lineup = getLineup(view, match);
+  if (isOfficer(actor) || match.preparation === 'rostered') return lineup;
+  return { ...lineup, starters: [], withdrawnStarters: [], substitutes: [] };
 }
 
 /** A `postId` of null selects the starters who are unassigned in that stage. */

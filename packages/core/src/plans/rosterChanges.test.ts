@@ -7,6 +7,7 @@ import { replaceStarter, setRosterRoles, setWithdrawal } from '../storms/rosterC
 import { findBestReplacement } from '../storms/rosterQueries.ts';
 import { rosterSlots } from '../storms/tables.ts';
 import { PlannedMatch } from '../testing/PlannedMatch.ts';
+import { getVisibleLineup } from './lineup.ts';
 import { getMemberAssignment } from './memberAssignment.ts';
 import { pairSubstitute, setFaction } from './planCommands.ts';
 import { battlePlans, planAssignments } from './tables.ts';
@@ -151,4 +152,17 @@ describe('a member’s own assignment', () => {
 
     expect(getMemberAssignment(planned.lineup, planned.getId(1))).toBeUndefined();
   });
+});
+
+test.each([
+  { rank: 'R3', expectedCount: 0 },
+  { rank: 'R4', expectedCount: 1 },
+] as const)('an $rank sees $expectedCount starters of an unconfirmed roster', async ({ rank, expectedCount }) => {
+  const draft = await (await PlannedMatch.create('desert')).addNextMatch();
+  const { matchId, memberId } = draft.getKey(1);
+  await draft.alliance.execute(setRosterRoles, { matchId, moves: [{ memberId, role: 'starter' }] });
+
+  const lineup = getVisibleLineup(draft.alliance.view, draft.match, { memberId, rank });
+
+  expect(lineup.starters).toHaveLength(expectedCount);
 });

@@ -1,3 +1,4 @@
+import { deleteNoShowMark } from '../attendance/deleteNoShowMark.ts';
 import type { StormType } from '../game/storms.ts';
 import type { WriteContext } from '../records/command.ts';
 import { putScores, type ScoreEntry } from '../scores/scoreWrites.ts';
@@ -22,4 +23,7 @@ export async function putMatchScores(
 ): Promise<void> {
   requireMatchInReview(match, currentTime);
   await putScores(records, { ...match, categories: SCORE_CATEGORIES_BY_STORM[match.type] }, entries, source);
+  for (const { memberId, value } of entries) {
+    if (value !== null && value > 0) await deleteNoShowMark(records, { matchId: match.id, memberId });
+  }
 }

@@ -131,6 +131,14 @@ describe('withdrawal from a confirmed roster', () => {
     expect(alliance.events.at(-1)).toEqual({ type: 'starterWithdrew', matchId: match.id, memberId: pim.id });
   });
 
+  test('does not turn a withdrawn starter into a substitute in a swap', async () => {
+    await submitWithdrawal(pim);
+
+    await setRole([pim], 'sub');
+
+    expect(getSlot(pim)).toBeUndefined();
+  });
+
   test('lets a starter take it back', async () => {
     await submitWithdrawal(pim);
 

@@ -1,4 +1,4 @@
-import { deleteNoShowMark } from '../attendance/attendanceWrites.ts';
+import { deleteNoShowMark } from '../attendance/deleteNoShowMark.ts';
 import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { members } from '../members/tables.ts';
 import { removeFromPlan } from '../plans/planWrites.ts';
@@ -15,7 +15,10 @@ import {
   type StormMatch,
 } from './tables.ts';
 
-/** Every role change goes through this function. A `role` of null takes the member off the roster. */
+/**
+ * Every role change goes through this function. A `role` of null takes the member off the roster.
+ * So does any new role for a withdrawn starter, who cannot play as a substitute either.
+ */
 export async function putRosterRole(
   records: RecordStore,
   match: StormMatch,
@@ -27,7 +30,7 @@ export async function putRosterRole(
   if ((slot?.role ?? null) === role) return;
   if (slot) await removeFromPlan(records, key, slot.role);
   await deleteNoShowMark(records, key);
-  if (role === null) records.delete(rosterSlots, key);
+  if (role === null || slot?.hasWithdrawn) records.delete(rosterSlots, key);
   else records.put(rosterSlots, { ...key, role, hasWithdrawn: false, week: match.week });
 }
 

@@ -2,9 +2,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import type { Member } from '../members/tables.ts';
 import { TestAlliance } from '../testing/TestAlliance.ts';
 import { rescheduleMatch } from './matchCommands.ts';
+import { setRosterRoles } from './rosterCommands.ts';
 import { copyPreviousSignups, setAvailability, setStandingAvailability } from './signupCommands.ts';
 import { getSignupGroups } from './signupQueries.ts';
-import { signups, type Signup } from './tables.ts';
+import { rosterSlots, signups, type Signup } from './tables.ts';
 
 const DEADLINE = '2027-01-14T02:00:00.000Z';
 
@@ -87,6 +88,16 @@ describe('standing availability', () => {
     expect(getSignup(matchId)?.available).toBe(false);
   });
 
+  test('takes a member who becomes unavailable off the draft roster', async () => {
+    const { id: matchId } = await alliance.addMatch();
+    await setUsualAnswer(true);
+    await alliance.execute(setRosterRoles, { matchId, moves: [{ memberId: pim.id, role: 'starter' }] });
+
+    await setUsualAnswer(false);
+
+    expect(alliance.view.list(rosterSlots)).toEqual([]);
+  });
+
   test('leaves an answer for the single match alone', async () => {
     const { id: matchId } = await alliance.addMatch();
     await alliance.execute(setAvailability, { matchId, memberId: pim.id, available: false }, pim);
@@ -135,6 +146,16 @@ describe('copyPreviousSignups', () => {
     await alliance.execute(copyPreviousSignups, { matchId });
 
     expect(getSignup(matchId)?.available).toBe(false);
+  });
+
+  test('does not mark a member whom an officer has rostered as unavailable', async () => {
+    await addPreviousAnswer('A', '2027-01-08T20:00:00.000Z', false);
+    const { id: matchId } = await alliance.addMatch();
+    await alliance.execute(setRosterRoles, { matchId, moves: [{ memberId: pim.id, role: 'starter' }] });
+
+    await alliance.execute(copyPreviousSignups, { matchId });
+
+    expect(getSignup(matchId)).toBeUndefined();
   });
 
   test('refuses when last week had no match', async () => {

@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy.js';
 import { allianceProfiles } from '../alliance/tables.ts';
 import type { WriteContext } from '../records/command.ts';
 import { getServerTime } from '../time/gameTime.ts';
+import { applyAnswerToRoster } from './rosterWrites.ts';
 import { signups, standingAvailabilities, type Signup, type StormMatch } from './tables.ts';
 
 /** Writes an answer. Repeating an answer keeps its time, which decides ties in auto-assign. */
@@ -41,6 +42,8 @@ export async function applyStandingAvailability(
   for (const answer of standingAnswers) {
     const signup = signupsByMemberId[answer.memberId];
     const isOutdated = !signup || (signup.source === 'standing' && signup.available !== answer.available);
-    if (isOutdated) await putSignup(context, match, { ...answer, source: 'standing' });
+    if (!isOutdated) continue;
+    await putSignup(context, match, { ...answer, source: 'standing' });
+    await applyAnswerToRoster(context, match, answer.memberId, answer.available);
   }
 }

@@ -1,5 +1,5 @@
 import { MAX_BRIEFING_LENGTH } from '@alliance/core/game/storms';
-import { getLineup, hasAssignments } from '@alliance/core/plans/lineup';
+import { getVisibleLineup, hasAssignments } from '@alliance/core/plans/lineup';
 import { splitIntoNumberedParts } from '@alliance/core/text/numberedParts';
 import { router } from 'expo-router';
 import { t } from 'i18next';
@@ -26,8 +26,8 @@ interface BriefingProps extends MatchProps {
 }
 
 export const BriefingTab = observer(function BriefingTab({ match }: MatchProps): ReactElement {
-  const { view, profile, isOfficer } = useAlliance();
-  const lineup = getLineup(view, match);
+  const { view, actor, profile, isOfficer } = useAlliance();
+  const lineup = getVisibleLineup(view, match, actor);
   const planParts = hasAssignments(lineup)
     ? splitIntoNumberedParts(formatPlanOutline(match, lineup, profile.resetTime), MAX_BRIEFING_LENGTH)
     : [];

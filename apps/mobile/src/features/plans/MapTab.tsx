@@ -1,4 +1,4 @@
-import { getLineup, hasAssignments, type Lineup } from '@alliance/core/plans/lineup';
+import { getVisibleLineup, hasAssignments, type Lineup } from '@alliance/core/plans/lineup';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import Info from 'lucide-react-native/icons/info';
@@ -24,7 +24,7 @@ import { useMapSelection } from './useMapSelection.ts';
 
 export const MapTab = observer(function MapTab({ match }: MatchProps): ReactElement {
   const { view, actor, isOfficer } = useAlliance();
-  const lineup = getLineup(view, match);
+  const lineup = getVisibleLineup(view, match, actor);
   const [selection, setSelection] = useMapSelection(lineup, actor.memberId);
   const isEditable = isOfficer && !match.isClosed;
   const hasStarters = lineup.starters.length > 0;

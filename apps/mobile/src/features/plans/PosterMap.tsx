@@ -15,7 +15,9 @@ import { formatStageName, getShortPostName, joinStarterNames } from './postNames
 
 const COLUMNS = ['left', 'center', 'right'] as const;
 /** Desert's spawns are at the sides, and Canyon's at the top and bottom. */
-const SPAWN_CLEARANCES = { desert: { paddingHorizontal: 25 }, canyon: { paddingVertical: 26 } };
+const SPAWN_CLEARANCES = { desert: { paddingHorizontal: 22 }, canyon: { paddingVertical: 26 } };
+/** A name that does not fit shrinks instead of wrapping inside a word. */
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, allowFontScaling: false };
 
 function getRegion({ kind, x }: Building): (typeof COLUMNS)[number] | 'bottom' {
   if (kind === 'warehouse') return 'bottom';
@@ -44,8 +46,7 @@ export function PosterMap({ lineup }: { readonly lineup: Lineup }): ReactElement
             <Column
               key={column}
               gap={spacing.small}
-              fills
-              style={column === 'center' ? styles.centerColumn : styles.sideColumn}
+              style={[styles.column, column === 'center' ? styles.centerColumn : styles.sideColumn]}
             >
               {buildingsByRegion[column]?.map(({ id }) => renderPost(id))}
             </Column>
@@ -83,7 +84,7 @@ function PosterPost({ lineup: { stormType, labels }, postId, movements }: Poster
     <Column gap={2} style={[styles.post, { borderColor: getTint(color, 0.45) }]}>
       <Row gap={spacing.tiny}>
         {createElement(getPostIcon(stormType, postId), { size: 13, color: colors[color] })}
-        <Text variant="number" color={color} allowFontScaling={false} style={styles.title}>
+        <Text variant="number" color={color} {...SINGLE_LINE_PROPS} style={styles.title}>
           {getShortPostName(postId, labels)}
         </Text>
       </Row>
@@ -94,9 +95,17 @@ function PosterPost({ lineup: { stormType, labels }, postId, movements }: Poster
               {formatStageName(startMinute)}
             </Text>
           )}
-          <Text variant="chip" allowFontScaling={false} style={styles.smallText}>
-            {postId === 'roaming' ? joinStarterNames(starters) : starters.map(({ member }) => member.name).join('\n')}
-          </Text>
+          {postId === 'roaming' ? (
+            <Text variant="chip" allowFontScaling={false} style={styles.smallText}>
+              {joinStarterNames(starters)}
+            </Text>
+          ) : (
+            starters.map(({ member }) => (
+              <Text key={member.id} variant="chip" {...SINGLE_LINE_PROPS} style={styles.smallText}>
+                {member.name}
+              </Text>
+            ))
+          )}
         </View>
       ))}
     </Column>
@@ -110,6 +119,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     overflow: 'hidden',
   },
+  // A column is as wide as its longest name, plus a share of the remaining width.
+  column: { flexGrow: 1, flexShrink: 1 },
   sideColumn: { justifyContent: 'space-between' },
   centerColumn: { justifyContent: 'space-evenly' },
   bottomCell: { flexGrow: 1, flexBasis: '40%' },

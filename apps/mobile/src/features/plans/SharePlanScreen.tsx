@@ -1,9 +1,9 @@
-import { getLineup } from '@alliance/core/plans/lineup';
+import { getVisibleLineup } from '@alliance/core/plans/lineup';
 import { t } from 'i18next';
 import Share from 'lucide-react-native/icons/share';
 import { observer } from 'mobx-react-lite';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices, type ViewHandle } from '../../services.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -18,11 +18,15 @@ import { getMatchTitle } from '../storms/matchTitles.ts';
 import { formatPlanOutline } from './planOutline.ts';
 import { PlanPoster } from './PlanPoster.tsx';
 
+/** The narrowest image whose three columns of names are legible. A narrower phone scrolls the preview sideways. */
+const MIN_POSTER_WIDTH = 360;
+
 export const SharePlanScreen = observer(function SharePlanScreen({ match }: MatchProps): ReactElement {
-  const { view, profile } = useAlliance();
+  const { view, actor, profile } = useAlliance();
   const { sharing, showToast } = useServices();
+  const posterWidth = Math.max(useWindowDimensions().width, MIN_POSTER_WIDTH);
   const posterRef = useRef<ViewHandle>(null);
-  const lineup = getLineup(view, match);
+  const lineup = getVisibleLineup(view, match, actor);
   const header = <StackHeader title={t('plans.share.title')} />;
 
   function showFailure(): void {
@@ -60,9 +64,11 @@ export const SharePlanScreen = observer(function SharePlanScreen({ match }: Matc
   );
   return (
     <Screen header={header} footer={footer}>
-      <View style={styles.fullWidth}>
-        <PlanPoster ref={posterRef} match={match} lineup={lineup} profile={profile} />
-      </View>
+      <ScrollView horizontal bounces={false} style={styles.fullWidth}>
+        <View style={{ width: posterWidth }}>
+          <PlanPoster ref={posterRef} match={match} lineup={lineup} profile={profile} />
+        </View>
+      </ScrollView>
     </Screen>
   );
 });

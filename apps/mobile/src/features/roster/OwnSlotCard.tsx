@@ -25,12 +25,13 @@ export const OwnSlotCard = observer(function OwnSlotCard({ match }: MatchProps):
   const currentTime = alliance.clock.observeMinute();
   const endsAt = addMinutes(match.startsAt, BATTLE_DURATION_MINUTES);
   if (!slot || match.preparation !== 'rostered' || currentTime >= endsAt) return null;
+  const { role } = slot;
   const hasStarted = currentTime >= match.startsAt;
 
   async function confirmWithdrawal(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('roster.own.confirmTitle'),
-      message: t('roster.own.confirmMessage'),
+      message: t(`roster.own.confirmMessages.${role}`),
       confirmLabel: t('roster.own.withdraw'),
       cancelLabel: t('roster.own.keep'),
       isDestructive: true,
@@ -53,7 +54,7 @@ export const OwnSlotCard = observer(function OwnSlotCard({ match }: MatchProps):
       <Row justify="space-between" align="flex-end" wraps>
         <Column gap={2}>
           <Text role="heading" variant="title">
-            {slot.hasWithdrawn ? t('roster.own.withdrawn') : t(`roster.own.${slot.role}`)}
+            {slot.hasWithdrawn ? t('roster.own.withdrawn') : t(`roster.own.${role}`)}
           </Text>
           <Row gap={spacing.tiny}>
             <Text variant="caption" color="textSecondary">

@@ -7,6 +7,7 @@ export const rosterText = {
   groupFull: 'Full: choose someone to swap with',
   swapTitle: 'Swap {{name}} with…',
   noPower: 'No power',
+  enterPower: 'Enter their power',
   noPowerWarning_one: '{{count}} member has no reading for this power and is placed last.',
   noPowerWarning_other: '{{count}} members have no reading for this power and are placed last.',
   withdrawn: 'Can’t make it',
@@ -31,7 +32,10 @@ export const rosterText = {
     withdraw: 'Can’t make it',
     undo: 'I can play after all',
     confirmTitle: 'Give up your slot?',
-    confirmMessage: 'Your officers are told, so that someone else can step in.',
+    confirmMessages: {
+      starter: 'Your officers are told, so that someone else can step in.',
+      sub: 'You come off the roster at once. Only an officer can put you back.',
+    },
     keep: 'Keep my slot',
   },
   replacement: {

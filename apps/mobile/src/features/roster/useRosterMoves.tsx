@@ -7,10 +7,12 @@ import {
   ROSTER_GROUP_NAMES,
   type RosterGroupName,
 } from '@alliance/core/storms/rosterGroups';
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Swords from 'lucide-react-native/icons/swords';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import Zap from 'lucide-react-native/icons/zap';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../services.ts';
 import { useDialogs } from '../../ui/dialogs.tsx';
@@ -50,7 +52,12 @@ export function useRosterMoves(editor: RosterEditor): RosterMoves {
       icon: ICONS_BY_GROUP[groupName],
       onPress: () => moveMember(member, groupName),
     }));
-    showMenu({ title: member.name, items });
+    const powerItem = getPower(member, editor.basis) === null && {
+      label: t('roster.enterPower'),
+      icon: Zap,
+      onPress: () => router.push(`/members/${member.id}/power`),
+    };
+    showMenu({ title: member.name, items: [...items, powerItem] });
   }
 
   function formatPower(member: Member): string {

@@ -1,4 +1,5 @@
 import { findCommand } from '@alliance/core/registry/commands';
+import { formatScoreInput } from '@alliance/core/scores/formatScoreInput';
 import { t } from 'i18next';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -37,7 +38,11 @@ export const UnsavedChangesScreen = observer(function UnsavedChangesScreen(): Re
   );
 });
 
-function RefusedCommandCard({ command }: { readonly command: StoredCommand }): ReactElement {
+const RefusedCommandCard = observer(function RefusedCommandCard({
+  command,
+}: {
+  readonly command: StoredCommand;
+}): ReactElement {
   const alliance = useAlliance();
   const copyText = useCopyText();
   const typedText = findCommand(command.name)?.getTypedText(command.input);
@@ -58,6 +63,15 @@ function RefusedCommandCard({ command }: { readonly command: StoredCommand }): R
         {typedText ? (
           <Button label={t('shell.unsaved.copyText')} variant="secondary" isSmall onPress={() => copyText(typedText)} />
         ) : null}
+        {formatScoreInput(alliance.view, command.input).map(({ category, text }) => (
+          <Button
+            key={category}
+            label={t('shell.unsaved.copyScores', { category: t(`scores.categories.${category}`) })}
+            variant="secondary"
+            isSmall
+            onPress={() => copyText(text)}
+          />
+        ))}
         <Button
           label={t('shell.unsaved.dismiss')}
           variant="link"
@@ -67,4 +81,4 @@ function RefusedCommandCard({ command }: { readonly command: StoredCommand }): R
       </Row>
     </Card>
   );
-}
+});

@@ -14,6 +14,7 @@ export const shellText = {
     title: 'Changes not saved',
     dismiss: 'Dismiss',
     copyText: 'Copy text',
+    copyScores: 'Copy {{category}} scores',
     emptyTitle: 'Everything is saved',
     emptyMessage: 'If the server ever turns down a change, it waits here with what you typed.',
   },

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatEventTime } from '../../i18n/formatTime.ts';
 import { SegmentedControl } from '../../ui/choices.tsx';
 import { StackHeader } from '../../ui/headers.tsx';
@@ -12,10 +13,14 @@ import { useAlliance } from '../shell/contexts.ts';
 import { MatchMenuButton } from './MatchMenuButton.tsx';
 import type { MatchProps } from './MatchRoute.tsx';
 import { MATCH_TABS } from './matchTabs.ts';
-import { getMatchTitle } from './matchTitles.ts';
+import { getMatchTitle, getShortMatchTitle } from './matchTitles.ts';
+
+/** Below this width, divided by the text scale, the team letter of the full title wraps onto a line of its own. */
+const MIN_FULL_TITLE_WIDTH = 340;
 
 export const MatchScreen = observer(function MatchScreen({ match }: MatchProps): ReactElement {
   const { clock, profile, isOfficer } = useAlliance();
+  const { width, fontScale } = useWindowDimensions();
   const currentTime = clock.observeMinute();
   const state = getMatchState(match, currentTime);
   // The tab stays put when the state changes while the screen is open.
@@ -29,7 +34,7 @@ export const MatchScreen = observer(function MatchScreen({ match }: MatchProps):
   const header = (
     <>
       <StackHeader
-        title={getMatchTitle(match)}
+        title={width / fontScale < MIN_FULL_TITLE_WIDTH ? getShortMatchTitle(match) : getMatchTitle(match)}
         subtitle={`${t(`storms.states.${state}`)} · ${formatEventTime(match.startsAt, currentTime, profile.resetTime)}`}
         action={tab?.HeaderAction ? <tab.HeaderAction match={match} /> : matchMenu}
       />
