@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { systemClock } from '@alliance/core/time/timestamp';
 import { createServer } from '@alliance/server/createServer';
+import { createOcrScanReader } from '@alliance/server/scans/reader/ocrScanReader';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.ts';
 import { seedDemo } from './demo/seedDemo.ts';
 import { createFakeServices } from './fakes/createFakeServices.ts';
@@ -18,7 +19,7 @@ fakes.mailer.onMail = ({ to, text }) => console.log(`\nMail to ${to}: ${text}\n`
 fakes.pushSender.onMessage = ({ title, body }) => console.log(`\nPush: ${title}. ${body}\n`);
 const { app, context } = await createServer({
   databaseUrl: DATABASE_URL,
-  services: { ...fakes, clock: systemClock },
+  services: { ...fakes, clock: systemClock, scanReader: createOcrScanReader() },
   logger: { level: 'warn' },
   allowedOrigins: [`http://localhost:${previewPort}`, `http://127.0.0.1:${previewPort}`],
 });

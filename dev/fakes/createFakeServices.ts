@@ -1,10 +1,12 @@
 import type { ServerServices } from '@alliance/server/serverContext';
 import { FakeMailer } from './FakeMailer.ts';
 import { FakePushSender } from './FakePushSender.ts';
+import { FakeScanReader } from './FakeScanReader.ts';
 
 export interface FakeServices extends Omit<ServerServices, 'clock'> {
   readonly mailer: FakeMailer;
   readonly pushSender: FakePushSender;
+  readonly scanReader: FakeScanReader;
 }
 
 /** The stand-ins for outside services, shared by the dev server and the tests. */
@@ -12,5 +14,6 @@ export function createFakeServices(): FakeServices {
   return {
     mailer: new FakeMailer(),
     pushSender: new FakePushSender(),
+    scanReader: new FakeScanReader(),
   };
 }

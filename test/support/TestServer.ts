@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PostgresRecordSource } from '@alliance/server/database/PostgresRecordSource';
 import { createSession } from '@alliance/server/auth/sessions';
 import { createServer, type Server } from '@alliance/server/createServer';
+import type { ScanSettings } from '@alliance/server/scans/ScanProcessor';
 import type { ServerContext, ServerServices } from '@alliance/server/serverContext';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices.ts';
 import { FakeClock } from '../../dev/fakes/FakeClock.ts';
@@ -17,6 +18,7 @@ export interface TestServerOptions {
   readonly databaseName?: string;
   readonly templateName?: string;
   readonly clock?: FakeClock;
+  readonly scanSettings?: ScanSettings;
   /** Replaces some of the fakes. */
   readonly services?: Partial<ServerServices>;
 }
@@ -85,6 +87,7 @@ export class TestServer {
     this.runningServer = await createServer({
       databaseUrl: getDatabaseUrl(this.databaseName),
       services: { ...this.fakes, clock: this.clock, ...this.options.services },
+      scanSettings: this.options.scanSettings,
       logger: { stream: { write: (line: string) => void this.logLines.push(line) } },
       // Tests call a periodic job's function themselves, at a time that they choose.
       hasScheduler: false,

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
 
+const PositiveCountSchema = v.pipe(
+  v.string(),
+  v.regex(/^[1-9]\d*$/, 'must be a positive integer'),
+  v.transform(Number),
+);
+
 const ConfigSchema = v.object(
   {
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://')),
@@ -13,6 +19,8 @@ const ConfigSchema = v.object(
       v.transform(Number),
       v.maxValue(65_535, 'must be a port number'),
     ),
+    SCAN_CONCURRENCY: v.optional(PositiveCountSchema),
+    SCAN_MONTHLY_LIMIT: v.optional(PositiveCountSchema),
     TRUSTED_PROXIES: v.optional(
       v.pipe(
         v.string(),

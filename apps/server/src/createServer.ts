@@ -19,6 +19,8 @@ import { registerAutomaticMatchJob } from './matchTemplates/automaticMatchJob.ts
 import { registerMemberRoutes } from './members/memberRoutes.ts';
 import { registerDeviceRoutes } from './notifications/devices.ts';
 import { registerPushJobs } from './notifications/pushJobs.ts';
+import type { ScanSettings } from './scans/ScanProcessor.ts';
+import { registerScanRoutes } from './scans/scanRoutes.ts';
 import type { ServerContext, ServerServices } from './serverContext.ts';
 import { registerSpreadsheetRoutes } from './spreadsheets/spreadsheetRoutes.ts';
 import { registerSocketRoute } from './sync/socketRoute.ts';
@@ -37,6 +39,7 @@ export interface ServerOptions {
   readonly trustedProxies?: string[];
   /** Whether this process triggers periodic jobs. They follow the system clock, not `services.clock`. Default: true. */
   readonly hasScheduler?: boolean;
+  readonly scanSettings?: ScanSettings;
 }
 
 export interface Server {
@@ -89,6 +92,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerSyncRoutes(app, context);
   registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);
+  registerScanRoutes(app, context, options.scanSettings);
   await registerSocketRoute(app, context, options.databaseUrl);
   await registerAutomaticMatchJob(context);
   await registerCleanUpJob(context);

@@ -3,14 +3,17 @@ import { readConfig } from './config.ts';
 import { createServer } from './createServer.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
 import { createExpoPushSender } from './notifications/expoPushSender.ts';
+import { createOcrScanReader } from './scans/reader/ocrScanReader.ts';
 
 const config = readConfig(process.env);
 const { app } = await createServer({
   databaseUrl: config.DATABASE_URL,
   trustedProxies: config.TRUSTED_PROXIES,
+  scanSettings: { monthlyLimit: config.SCAN_MONTHLY_LIMIT },
   logger: true,
   services: {
     clock: systemClock,
+    scanReader: createOcrScanReader({ concurrency: config.SCAN_CONCURRENCY }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender: createExpoPushSender({ accessToken: config.EXPO_ACCESS_TOKEN }),
   },

@@ -5,12 +5,14 @@ import type { Database } from './database/database.ts';
 import type { JobQueue } from './jobs/JobQueue.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { PushSender } from './notifications/pushSender.ts';
+import type { ScanReader } from './scans/scanReader.ts';
 
 /** Everything outside the process, apart from PostgreSQL. Each entry point passes its own implementations. */
 export interface ServerServices {
   readonly clock: Clock;
   readonly mailer: Mailer;
   readonly pushSender: PushSender;
+  readonly scanReader: ScanReader;
 }
 
 /** What routes and jobs work with. */

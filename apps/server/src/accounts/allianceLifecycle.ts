@@ -13,7 +13,7 @@ import { notifyChange } from '../sync/changeChannel.ts';
 import { AllianceWrite, lockAlliance } from '../sync/writeAlliance.ts';
 
 /** The tables outside the record store that have an `alliance_id`. */
-const SERVER_TABLE_NAMES = ['changeLog', 'syncClients'];
+const SERVER_TABLE_NAMES = ['changeLog', 'scanBatches', 'syncClients'];
 
 export function createInviteCode(): string {
   return Array.from(

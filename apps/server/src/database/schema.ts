@@ -6,6 +6,7 @@ import type { RefusalData } from '@alliance/core/records/refusal';
 import type { StormMatch } from '@alliance/core/storms/tables';
 import type { EncodedChanges } from '@alliance/core/sync/protocol';
 import type { ColumnType, Generated } from 'kysely';
+import type { ScanBatchRow } from '../scans/scanBatchRow.ts';
 
 /** A record table as server queries read it. Only `writeChanges` writes such a table. */
 type RecordRow<TRecord> = TRecord & { allianceId: string };
@@ -26,6 +27,7 @@ export interface DatabaseSchema {
     sequence: number | null;
     createdAt: string;
   };
+  scanBatches: ScanBatchRow;
   syncClients: {
     allianceId: string;
     userId: string;

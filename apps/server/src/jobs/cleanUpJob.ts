@@ -1,4 +1,5 @@
 import { addMinutes, MINUTES_PER_DAY } from '@alliance/core/time/timestamp';
+import { deleteExpiredScans } from '../scans/scanBatches.ts';
 import type { ServerContext } from '../serverContext.ts';
 
 /** A phone that was offline for longer gets a snapshot. */
@@ -9,6 +10,7 @@ export async function deleteExpiredRows({ database, clock }: ServerContext): Pro
   await database.deleteFrom('sessions').where('expiresAt', '<', currentTime).execute();
   await database.deleteFrom('emailCodes').where('expiresAt', '<', currentTime).execute();
   await database.deleteFrom('rateLimits').where('expire', '<', Date.parse(currentTime)).execute();
+  await deleteExpiredScans(database, currentTime);
   await database
     .deleteFrom('changeLog')
     .where('createdAt', '<', addMinutes(currentTime, -CHANGE_LOG_RETENTION_MINUTES))

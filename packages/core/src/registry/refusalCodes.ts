@@ -80,6 +80,18 @@ export const REFUSAL_CODES = [
   'tooManyPacts',
   'tooManySkips',
   'tooManyTargets',
+  // Scans
+  'scanAllowanceUsed',
+  'scanExpired',
+  'scanFailed',
+  'scanInProgress',
+  'scanNoList',
+  'scanNoOutcome',
+  'scanNotConfirmed',
+  'scanNotImage',
+  'scanNotInReview',
+  'scanTimedOut',
+  'scanTooLarge',
 
   // Spreadsheets
   'sheetEmpty',

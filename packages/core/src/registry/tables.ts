@@ -13,6 +13,7 @@ import { pacts } from '../pacts/tables.ts';
 import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scheduledEvents } from '../scheduledEvents/tables.ts';
+import { scanCorrections } from '../scans/tables.ts';
 import { scores } from '../scores/tables.ts';
 import { objectives, seasonStarts, territoryTargets } from '../season/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
@@ -55,6 +56,7 @@ export const TABLES: readonly Table[] = [
   rosterSlots,
   savedPlans,
   scheduledEvents,
+  scanCorrections,
   scores,
   seasonStarts,
   shieldReminders,
