@@ -173,3 +173,11 @@ export function listAddableRows(review: Review): { reading: MergedRow; name: str
     return problem === 'unmatched' && name.success && value !== null ? { reading, name: name.output, value } : [];
   });
 }
+
+/** Returns the `activeMembers` that no row shows. A skipped row still shows the member that it was matched to. */
+export function listUnseenMembers(review: Review, activeMembers: readonly Member[]): Member[] {
+  const seenIds = new Set(review.rows.map(({ entry, reading }) => entry?.memberId ?? reading.memberId));
+  // A returning player keeps their former id, not the one in the decision.
+  const addedNameKeys = new Set(review.rows.map(({ entry }) => entry?.action === 'add' && getNameKey(entry.name)));
+  return activeMembers.filter(({ id, name }) => !seenIds.has(id) && !addedNameKeys.has(getNameKey(name)));
+}
