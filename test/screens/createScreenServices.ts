@@ -25,6 +25,12 @@ export function createScreenServices(): Services {
     copyText: jest.fn(async () => {}),
     readClipboardText: async () => '',
     pickFile: async () => null,
+    imagePicker: {
+      pickImages: async () => [],
+      pickCroppedImage: async () => [],
+      readBase64: jest.fn(),
+      openPermissionSettings: jest.fn(),
+    },
     playHaptic: jest.fn(),
     sharing: { shareText: jest.fn(), shareFile: jest.fn(), shareView: jest.fn() },
     notifications: new FakeNotifications(),

@@ -36,6 +36,17 @@ export interface PickedFile {
   readonly readBase64: () => Promise<string>;
 }
 
+/** The URIs of the chosen images, none when the player cancels, or `denied` without permission to open photos. */
+export type ImagePickResult = readonly string[] | 'denied';
+
+/** The system's photo library. */
+export interface ImagePicker {
+  readonly pickImages: (maxCount: number) => Promise<ImagePickResult>;
+  readonly pickCroppedImage: () => Promise<ImagePickResult>;
+  readonly readBase64: (uri: string) => Promise<string>;
+  readonly openPermissionSettings: () => Promise<void>;
+}
+
 /** Everything that touches the device. `native/` implements it for the phone; other entry points pass stand-ins. */
 export interface Services extends SyncServices {
   readonly showToast: (toast: Toast) => void;
@@ -43,6 +54,7 @@ export interface Services extends SyncServices {
   readonly readClipboardText: () => Promise<string>;
   /** The system's document picker. Resolves with null when the player cancels. */
   readonly pickFile: () => Promise<PickedFile | null>;
+  readonly imagePicker: ImagePicker;
   readonly playHaptic: (kind: 'selection' | 'success') => void;
   readonly sharing: Sharing;
   readonly notifications: DeviceNotifications;

@@ -3,6 +3,7 @@ import { showToast } from '@alliance/mobile/native/feedback';
 import type { Services } from '@alliance/mobile/services';
 import { openBrowserDatabase } from './browserDatabase.ts';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker.tsx';
+import { browserImagePicker } from './browserImagePicker.ts';
 import { createBrowserNotifications } from './browserNotifications.ts';
 import { browserSharing } from './browserSharing.ts';
 import { pickBrowserFile } from './pickBrowserFile.ts';
@@ -33,6 +34,7 @@ export async function createPreviewServices(): Promise<Services> {
     copyText: (text) => navigator.clipboard.writeText(text),
     readClipboardText: () => navigator.clipboard.readText(),
     pickFile: pickBrowserFile,
+    imagePicker: browserImagePicker,
     playHaptic: () => {},
     sharing: browserSharing,
     notifications: createBrowserNotifications(deviceId),

@@ -13,6 +13,7 @@ import { notificationsText } from '../features/notifications/text.ts';
 import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { resultsText } from '../features/results/text.ts';
+import { scansText } from '../features/scans/text.ts';
 import { scoresText } from '../features/scores/text.ts';
 import { settingsText } from '../features/settings/text.ts';
 import { plansText } from '../features/plans/text.ts';
@@ -57,6 +58,7 @@ export const translation = {
   refusals: refusalText,
   results: resultsText,
   roster: rosterText,
+  scans: scansText,
   scores: scoresText,
   settings: settingsText,
   shell: shellText,

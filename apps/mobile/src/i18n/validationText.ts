@@ -27,4 +27,7 @@ export const validationText = {
   timeZoneUnknown: 'Choose a timezone from the list.',
   tooLong: 'Use at most {{limit}} characters.',
   tooShort: 'Use at least {{limit}} characters.',
+  scanMemberRequired: 'Choose who this is.',
+  scanNameTaken: 'A member has this name. Choose them under Member.',
+  scanValueRequired: 'Enter the number from the screenshot.',
 } as const;

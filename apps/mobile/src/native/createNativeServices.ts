@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services.ts';
 import { subscribeToConnectivity } from './connectivity.ts';
 import { playHaptic, showToast } from './feedback.ts';
+import { imagePicker } from './imagePicker.ts';
 import { keychain } from './keychain.ts';
 import { NativeDateTimePicker } from './NativeDateTimePicker.tsx';
 import { createNativeNotifications } from './notifications.ts';
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     },
     readClipboardText: () => getStringAsync(),
     pickFile,
+    imagePicker,
     playHaptic,
     sharing,
     notifications: createNativeNotifications(),

@@ -115,11 +115,15 @@ export class ScanProcessor {
 
   private async readInTurn(allianceId: string, task: ReadTask): Promise<ScanReading> {
     const signal = AbortSignal.timeout(this.timeoutMilliseconds);
+    const queue = this.queuesByAllianceId.get(allianceId) ?? new PQueue({ concurrency: 1 });
+    this.queuesByAllianceId.set(allianceId, queue);
     try {
-      return await this.getQueue(allianceId).add(() => this.readWithRetry(task, signal), { signal });
+      return await queue.add(() => this.readWithRetry(task, signal), { signal });
     } catch (error) {
       this.server.logger.warn(error, `Scan of kind ${task.kind} failed`);
       throw new Refusal(signal.aborted ? 'scanTimedOut' : 'scanFailed');
+    } finally {
+      void queue.onIdle().then(() => this.queuesByAllianceId.delete(allianceId));
     }
   }
 
@@ -132,14 +136,5 @@ export class ScanProcessor {
       this.server.logger.warn(error, `Retrying a scan of kind ${kind}`);
       return readImage();
     }
-  }
-
-  private getQueue(allianceId: string): PQueue {
-    const existingQueue = this.queuesByAllianceId.get(allianceId);
-    if (existingQueue) return existingQueue;
-    const queue = new PQueue({ concurrency: 1 });
-    queue.once('idle', () => this.queuesByAllianceId.delete(allianceId));
-    this.queuesByAllianceId.set(allianceId, queue);
-    return queue;
   }
 }

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { getNameKey, MemberNameSchema } from '../members/names.ts';
 import { PowerBasisSchema, type PowerBasis } from '../members/power.ts';
+import type { Member } from '../members/tables.ts';
 import { AmountSchema } from '../numbers/parseAmount.ts';
 import { IdSchema } from '../records/id.ts';
 import { RosterRoleSchema, type RosterRole } from '../storms/tables.ts';

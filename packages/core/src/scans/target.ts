@@ -15,7 +15,7 @@ import { DateSchema } from '../time/calendar.ts';
 import type { Timestamp } from '../time/timestamp.ts';
 
 export const BoardKindSchema = v.picklist(['total', 'battle', 'assist', 'strategy']);
-export const EventKindSchema = v.picklist(['participants', 'resultsMail', ...BoardKindSchema.options, 'exercise']);
+const EventKindSchema = v.picklist(['participants', 'resultsMail', ...BoardKindSchema.options, 'exercise']);
 export const PeriodKindSchema = v.picklist(['members', 'power', 'donations', 'vs']);
 export type PeriodKind = v.InferOutput<typeof PeriodKindSchema>;
 export type ResultStep = 'resultsMail' | v.InferOutput<typeof BoardKindSchema>;
@@ -26,6 +26,14 @@ export const METRICS_BY_KIND: Record<PeriodKind, readonly [RecordMetric, ...Reco
   power: ['totalPower', 'heroPower'],
   donations: ['donations'],
   vs: ['vsDaily', 'vsWeekly'],
+};
+
+export const RANKING_KINDS_BY_METRIC: Record<RecordMetric, PeriodKind> = {
+  totalPower: 'power',
+  heroPower: 'power',
+  donations: 'donations',
+  vsDaily: 'vs',
+  vsWeekly: 'vs',
 };
 
 /** What a review is saved to. `eventId` is the id of a match or an Exercise. */

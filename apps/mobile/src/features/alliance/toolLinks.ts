@@ -7,6 +7,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Heart from 'lucide-react-native/icons/heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
@@ -43,6 +44,7 @@ export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
 export const OFFICER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('members.add.title'), icon: UserPlus, color: 'train', href: '/members/new' },
   { getLabel: () => t('members.history.rosterTitle'), icon: UserSearch, color: 'canyon', href: '/roster-history' },
+  { getLabel: () => t('scans.title'), icon: ScanText, color: 'accent', href: '/scan' },
   { getLabel: () => t('imports.title'), icon: ClipboardPaste, color: 'shield', href: '/import' },
   { getLabel: () => t('exports.title'), icon: Share, color: 'canyon', href: '/export' },
 ];
@@ -60,6 +62,14 @@ export const ADD_MEMBER_LINKS: readonly AddMemberLink[] = [
     icon: ClipboardPaste,
     color: 'shield',
     href: '/import',
+  },
+  {
+    getLabel: () => t('scans.membersLink'),
+    getDetail: () => t('scans.membersLinkDetail'),
+    icon: ScanText,
+    color: 'accent',
+    href: '/scan/review?kind=members',
+    needsPro: true,
   },
   { getLabel: () => t('alliance.empty.addByHand'), icon: UserPlus, color: 'train', href: '/members/new' },
 ];

@@ -8,6 +8,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { useDialogs } from '../../ui/dialogs.tsx';
 import { goBack, StackHeader } from '../../ui/headers.tsx';
 import { ScreenFrame } from '../../ui/Screen.tsx';
+import { openScan } from '../scans/scanKinds.ts';
 import { HistoryGate } from '../shared/HistoryGate.tsx';
 import { useCopyText } from '../shared/useCopyText.ts';
 import { useAlliance } from '../shell/contexts.ts';
@@ -55,6 +57,7 @@ export const ExerciseScreen = observer(function ExerciseScreen({ exercise }: Exe
   const { isOfficer } = alliance;
   const menuItems = [
     isOfficer && { label: t('exercises.edit'), icon: Pencil, onPress: () => router.push(`/exercises/${id}/edit`) },
+    isOfficer && { label: t('scans.link'), icon: ScanText, onPress: () => openScan({ kind: 'exercise', eventId: id }) },
     isOfficer && {
       label: t('imports.link'),
       icon: ClipboardPaste,

@@ -2,6 +2,7 @@ import { listEntryRows, type EntryOrder } from '@alliance/core/contributions/ent
 import { isWeeklyMetric } from '@alliance/core/contributions/metrics';
 import { getMinimum } from '@alliance/core/contributions/minimums';
 import { formatCompactAmount } from '@alliance/core/numbers/formatAmount';
+import { RANKING_KINDS_BY_METRIC } from '@alliance/core/scans/target';
 import { getWeekStart } from '@alliance/core/time/calendar';
 import { router } from 'expo-router';
 import { t } from 'i18next';
@@ -11,11 +12,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { formatDate } from '../../i18n/formatTime.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { useDialogs, type MenuItem } from '../../ui/dialogs.tsx';
+import { openScan } from '../scans/scanKinds.ts';
 import { useCopyText } from '../shared/useCopyText.ts';
 import { useAlliance } from '../shell/contexts.ts';
 import { DateSheet } from './DateSheet.tsx';
@@ -61,6 +64,11 @@ export function RecordsMenuButton({ order, onOrderChange, ...periodProps }: Reco
           : { label: t('records.menu.sortByName'), icon: ArrowDownAZ, onPress: () => onOrderChange('name') },
         { label: t('records.menu.otherDate'), icon: Calendar, onPress: () => setIsChoosingDate(true) },
         isOfficer && createCopyItem(),
+        isOfficer && {
+          label: t('scans.link'),
+          icon: ScanText,
+          onPress: () => openScan({ kind: RANKING_KINDS_BY_METRIC[metric], metric, date }),
+        },
         isOfficer && {
           label: t('records.menu.import'),
           icon: ClipboardPaste,

@@ -11,6 +11,7 @@ import { RowGroup } from '../../ui/Card.tsx';
 import { Chip } from '../../ui/Chip.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { ResultsScanLink } from '../scans/MatchScanLinks.tsx';
 import { useScoreDraft } from '../scores/useScoreDraft.ts';
 import { PendingChip } from '../shared/PendingChip.tsx';
 import { useAlliance } from '../shell/contexts.ts';
@@ -35,6 +36,7 @@ export const ReviewSteps = observer(function ReviewSteps({ match }: MatchProps):
   );
   return (
     <RowGroup>
+      <ResultsScanLink match={match} />
       <ListRow
         title={t('results.scores.title')}
         subtitle={

@@ -7,6 +7,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import type * as v from 'valibot';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Chip } from '../../ui/Chip.tsx';
@@ -30,12 +31,13 @@ interface OutcomeReviewProps extends MatchProps {
 export const OutcomeReview = observer(function OutcomeReview(props: OutcomeReviewProps): ReactElement {
   const { match, batchId, outcome, onConfirm } = props;
   const { isOffline } = useAlliance();
-  const { form } = useDraftForm(`scanOutcome:${batchId}`, OutcomeFormSchema, {
+  const readValues: v.InferInput<typeof OutcomeFormSchema> = {
     result: outcome.result ?? '',
     opponent: '',
     ownScore: formatAmount(outcome.ownScore),
     opponentScore: formatAmount(outcome.opponentScore),
-  });
+  };
+  const { form } = useDraftForm(`scanOutcome:${batchId}`, OutcomeFormSchema, readValues);
   return (
     <>
       <ScrollArea>

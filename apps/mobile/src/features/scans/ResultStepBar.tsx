@@ -32,12 +32,7 @@ export function ResultStepBar({ steps, currentKind }: ResultStepBarProps): React
             style={styles.step}
           >
             <View style={[styles.bar, { backgroundColor: isCurrent ? colors.accent : idleColor }]} />
-            <Text
-              variant="chip"
-              color={isCurrent ? 'textPrimary' : 'textMuted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="chip" color={isCurrent ? 'textPrimary' : 'textMuted'} numberOfLines={1} adjustsFontSizeToFit>
               {step}
             </Text>
           </Touchable>

@@ -53,7 +53,7 @@ export const ScanStartScreen = observer(function ScanStartScreen(): ReactElement
           </RowGroup>
         </Section>
       )}
-      <Section title={t('scans.start.storms')}>
+      <Section title={t('scans.start.events')}>
         <RowGroup>
           {EVENT_ENTRY_KINDS.map((kind) => (
             <KindRow
@@ -85,7 +85,11 @@ export const ScanStartScreen = observer(function ScanStartScreen(): ReactElement
 
 function KindRow({ kind, title, ...rowProps }: Partial<ListRowProps> & { readonly kind: ScanKind }): ReactElement {
   return (
-    <ListRow {...rowProps} title={title ?? t(`scans.kinds.${kind}`)} leading={<IconTile {...SCAN_KIND_STYLES[kind]} />} />
+    <ListRow
+      {...rowProps}
+      title={title ?? t(`scans.kinds.${kind}`)}
+      leading={<IconTile {...SCAN_KIND_STYLES[kind]} />}
+    />
   );
 }
 

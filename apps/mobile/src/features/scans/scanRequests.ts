@@ -68,6 +68,11 @@ export function fetchCrop({ api, id }: AllianceStore, batchId: string, rowIndex?
 
 /** Resolves once the phone holds the saved records. */
 export async function sendReview(alliance: AllianceStore, body: SaveReviewInput): Promise<void> {
-  await alliance.api.request({ method: 'POST', path: `/alliances/${alliance.id}/scans/save`, body, reply: v.unknown() });
+  await alliance.api.request({
+    method: 'POST',
+    path: `/alliances/${alliance.id}/scans/save`,
+    body,
+    reply: v.unknown(),
+  });
   await alliance.refresh();
 }

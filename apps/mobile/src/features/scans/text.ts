@@ -14,7 +14,7 @@ export const scansText = {
   start: {
     remaining: 'Scans left this month',
     remainingHint: 'One screenshot is one scan. Failed ones are free.',
-    storms: 'Storms',
+    events: 'Events',
     records: 'Members and records',
     unfinished: 'Not saved yet',
     screenshots_one: '1 screenshot',
@@ -190,7 +190,7 @@ export const scansText = {
     attendanceDetail_other: '{{count}} starters have no score',
     done: 'Done',
     notSeen: 'Not on these screenshots',
-    notSeenHint: 'They may have left, or be on a part of the list that you didn’t scan.',
+    notSeenHint: 'The members below may have left, or be on a part of the list that you didn’t scan.',
     remove: 'Remove',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They lose access at once. Their history stays.',

@@ -18,6 +18,7 @@ import { SectionedList } from '../../ui/SectionedList.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SearchField } from '../../ui/TextField.tsx';
 import { AutoAssignButton } from '../roster/AutoAssignButton.tsx';
+import { ParticipantsScanLink } from '../scans/MatchScanLinks.tsx';
 import { NoSearchResults } from '../shared/NoSearchResults.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import type { MatchProps } from '../storms/MatchRoute.tsx';
@@ -43,6 +44,11 @@ export const SignupsTab = observer(function SignupsTab({ match }: MatchProps): R
     <>
       <OwnAnswerCard match={match} />
       {(state === 'draft' || state === 'signup') && <StandingAvailabilityLink memberId={alliance.actor.memberId} />}
+      {isOfficer && !match.isClosed && (
+        <RowGroup>
+          <ParticipantsScanLink match={match} />
+        </RowGroup>
+      )}
       {isOfficer && <SearchField label={t('common.searchMembers')} value={query} onChange={setQuery} />}
       {!isSearching && (
         <SegmentedControl
