@@ -4,6 +4,8 @@ import { EMPTY_CHOICES } from '@alliance/core/scans/review';
 import type { SaveReviewInput } from '@alliance/core/scans/saveReview';
 import sharp from 'sharp';
 import * as v from 'valibot';
+import { createLeader, grantPro } from './alliances.ts';
+import type { TestServer } from './TestServer.ts';
 import type { TestUser } from './TestUser.ts';
 
 /** A valid image for the fake reader, which ignores its content. */
@@ -31,4 +33,14 @@ export function createSaveBody(batchIds: string[], fields: Partial<SaveReviewInp
     isConfirmed: true,
     ...fields,
   };
+}
+
+export async function createProLeader(server: TestServer): Promise<TestUser> {
+  const leader = await createLeader(server);
+  await grantPro(server, leader.allianceId);
+  return leader;
+}
+
+export function listBatches(server: TestServer, { allianceId }: TestUser) {
+  return server.context.database.selectFrom('scanBatches').selectAll().where('allianceId', '=', allianceId).execute();
 }

@@ -1,3 +1,5 @@
+import type { ScanResult } from '../scans/batch.ts';
+import type { MatchedScanRow } from '../scans/matchScanRows.ts';
 import type { ScanRow } from '../scans/reading.ts';
 
 /** Returns a clearly read row without a tag. */
@@ -14,4 +16,10 @@ export function createScanRow(fields: Partial<ScanRow>): ScanRow {
     box: { left: 260, top: 218, width: 300, height: 66 },
     ...fields,
   };
+}
+
+/** Returns the result of one image. A row is matched when it has a `memberId`. */
+export function createScanResult(batchId: string, rows: readonly Partial<MatchedScanRow>[]): ScanResult {
+  const unmatchedFields = { memberId: null, suggestedMemberIds: [], isOtherAlliance: false };
+  return { batchId, rows: rows.map((row) => ({ ...unmatchedFields, ...createScanRow(row) })), outcome: null };
 }

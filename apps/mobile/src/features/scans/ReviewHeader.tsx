@@ -1,6 +1,6 @@
 import { POWER_BASES } from '@alliance/core/members/power';
 import { findRankingGaps } from '@alliance/core/scans/mergeRows';
-import { applyChoice, listAddableRows } from '@alliance/core/scans/review';
+import { applyChoice, listAddableRows, type RowDecision } from '@alliance/core/scans/review';
 import { BoardKindSchema } from '@alliance/core/scans/target';
 import { t } from 'i18next';
 import sumBy from 'lodash/sumBy';
@@ -136,7 +136,7 @@ const AddAllButton = observer(function AddAllButton({ draft }: ScanDraftProps): 
     if (!(await confirm({ title: label, message, confirmLabel: t('scans.review.add') }))) return;
     const decisions = rows.reduce(
       (earlierDecisions, { reading, name, value }) =>
-        applyChoice(earlierDecisions, reading, { action: 'add', memberId: createId(), name, value }),
+        applyChoice<RowDecision>(earlierDecisions, reading, { action: 'add', memberId: createId(), name, value }),
       draft.state.choices.decisions,
     );
     draft.updateChoices({ decisions });

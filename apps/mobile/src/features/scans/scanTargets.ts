@@ -20,7 +20,7 @@ export const EVENT_ENTRY_KINDS = ['participants', 'resultsMail', 'exercise'] as 
 export type EventEntryKind = (typeof EVENT_ENTRY_KINDS)[number];
 
 export interface EventOption {
-  readonly target: ScanTarget & { eventId: string };
+  readonly target: Extract<ScanTarget, { eventId: string }>;
   readonly dateText: string;
 }
 
