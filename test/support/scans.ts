@@ -41,6 +41,6 @@ export async function createProLeader(server: TestServer): Promise<TestUser> {
   return leader;
 }
 
-export function listBatches(server: TestServer, { allianceId }: TestUser) {
+export function listBatches(server: TestServer, { allianceId }: TestUser): Promise<unknown[]> {
   return server.context.database.selectFrom('scanBatches').selectAll().where('allianceId', '=', allianceId).execute();
 }

@@ -5,8 +5,10 @@ import type { CommandContext } from '@alliance/core/records/command';
 import { Refusal } from '@alliance/core/records/refusal';
 import { saveReview, type SaveReviewInput } from '@alliance/core/scans/saveReview';
 import { addMinutes, MINUTES_PER_DAY, type Timestamp } from '@alliance/core/time/timestamp';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../auth/actors.ts';
 import type { Database } from '../database/database.ts';
+import type { DatabaseSchema } from '../database/schema.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { writeAllianceAsMember } from '../sync/writeAlliance.ts';
 
@@ -22,7 +24,11 @@ export async function requireScanAccess({ records, actor, currentTime }: Command
 }
 
 /** Starts a query over the batches of `allianceId` whose content has not expired. */
-export function selectBatches(database: Database, allianceId: string, currentTime: Timestamp) {
+export function selectBatches(
+  database: Database,
+  allianceId: string,
+  currentTime: Timestamp,
+): SelectQueryBuilder<DatabaseSchema, 'scanBatches', object> {
   return database
     .selectFrom('scanBatches')
     .where('allianceId', '=', allianceId)
@@ -41,8 +47,11 @@ export async function countUsedScans(database: Database, allianceId: string, cur
     .where('allianceId', '=', allianceId)
     .where('startedAt', '>=', `${currentTime.slice(0, 7)}-01T00:00:00.000Z`)
     .where('status', '!=', 'failed')
-    .where(({ eb, or }) =>
-      or([eb('status', '!=', 'processing'), eb('startedAt', '>', getProcessingCutoff(currentTime))]),
+    .where((expression) =>
+      expression.or([
+        expression('status', '!=', 'processing'),
+        expression('startedAt', '>', getProcessingCutoff(currentTime)),
+      ]),
     )
     .executeTakeFirstOrThrow();
   return usedCount;

@@ -39,7 +39,9 @@ export function registerScanRoutes(app: FastifyInstance, context: ServerContext,
   const uploadOptions = {
     bodyLimit: MAX_UPLOAD_BODY_BYTES,
     // Refuses a signed-out request before its body is buffered.
-    onRequest: async (request: FastifyRequest) => void (await authenticateRequest(context, request)),
+    async onRequest(request: FastifyRequest): Promise<void> {
+      await authenticateRequest(context, request);
+    },
   };
   app.post('/scan', uploadOptions, async (request): Promise<ScanReply> => {
     const { userId } = await authenticateRequest(context, request);

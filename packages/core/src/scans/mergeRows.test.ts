@@ -42,8 +42,8 @@ describe('mergeRows', () => {
     expect(mergeImages([createRankedRow(4)], [namesake])).toHaveLength(2);
   });
 
-  test('gives each position once for any overlapping screenshots in any order', () => {
-    fc.assert(
+  test('gives each position once for any overlapping screenshots in any order', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.integer({ min: 1, max: 40 }), { minLength: 1, maxLength: 12 }), (firstPositions) => {
         const images = firstPositions.map((first) => range(first, first + 7));
         const expectedPositions = [...new Set(images.flat())].sort((first, second) => first - second);
