@@ -9,7 +9,7 @@ import { createLanguageDirectory } from './ocr/languageDirectory.ts';
 import type { ScanWorkerTask } from './scanWorker.ts';
 
 export interface OcrScanReaderOptions {
-  /** The number of images that are read at once. Each uses two cores and up to 550 MB. Further reads wait in order. */
+  /** The number of images that are read at once. Each uses two cores and up to 500 MB. Further reads wait in order. */
   readonly concurrency?: number;
 }
 

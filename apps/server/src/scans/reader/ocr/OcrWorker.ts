@@ -3,7 +3,7 @@ import type { Language } from './languages.ts';
 
 export interface OcrText {
   readonly text: string;
-  /** Tesseract's own estimate, from 0 to 1. It ranks spellings but does not reveal wrong digits. */
+  /** Tesseract's own estimate, from 0 to 1. Wrong digits can score 0.9, so it is never a row's confidence. */
   readonly confidence: number;
 }
 

@@ -1,7 +1,8 @@
 import { getHeight, getWidth } from './box.ts';
 import { labelComponents, type Plane } from './components.ts';
 
-export const BLOCK_SIZE = 4;
+export const BLOCK_SHIFT = 2;
+const BLOCK_SIZE = 1 << BLOCK_SHIFT;
 
 const MAX_FLAT_LUMA_RANGE = 16;
 const MAX_NEIGHBOR_LUMA_STEP = 6;

@@ -1,4 +1,4 @@
-import { BLOCK_SIZE, estimateBackground } from './background.ts';
+import { BLOCK_SHIFT, estimateBackground } from './background.ts';
 import type { Plane } from './components.ts';
 import { getPixelLuma, type RgbImage } from './rgbImage.ts';
 
@@ -35,8 +35,7 @@ export function findForeground(image: RgbImage): Plane {
   const luma = getLumaPlane(image);
   const { width, height } = luma;
   const background = estimateBackground(luma);
-  const getBlockIndex = (x: number, y: number): number =>
-    Math.floor(y / BLOCK_SIZE) * background.width + Math.floor(x / BLOCK_SIZE);
+  const getBlockIndex = (x: number, y: number): number => (y >> BLOCK_SHIFT) * background.width + (x >> BLOCK_SHIFT);
 
   const contrasts = new Uint8Array(width * height);
   const blockContrasts = new Uint8Array(background.data.length);

@@ -45,7 +45,13 @@ function cropLuma(image: RgbImage, box: Box): Plane {
 }
 
 function getLumaQuantile(data: Uint8Array, fraction: number): number {
-  return data.toSorted()[Math.floor((data.length - 1) * fraction)] ?? 0;
+  const histogram = new Uint32Array(256);
+  for (const value of data) histogram[value] = (histogram[value] ?? 0) + 1;
+  let remainingCount = Math.floor((data.length - 1) * fraction);
+  return Math.max(
+    0,
+    histogram.findIndex((count) => (remainingCount -= count) < 0),
+  );
 }
 
 /** Maps `blankLuma` to 0 and `inkLuma` to 255. */

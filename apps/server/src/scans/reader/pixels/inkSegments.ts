@@ -85,9 +85,10 @@ export function getInkAspect(ink: Plane): number {
 export function getStrokeWeight({ data, width }: Plane): number {
   let area = 0;
   let perimeter = 0;
-  for (const [index, value] of data.entries()) {
+  for (let index = 0; index < data.length - width; index++) {
+    const value = data[index] ?? 0;
     area += value;
-    perimeter += Math.hypot(value - (data[index + 1] ?? value), value - (data[index + width] ?? value));
+    perimeter += Math.sqrt((value - (data[index + 1] ?? 0)) ** 2 + (value - (data[index + width] ?? 0)) ** 2);
   }
   return perimeter === 0 ? 0 : (2 * area) / perimeter / INK_TEXT_HEIGHT;
 }

@@ -1,5 +1,6 @@
 import { CONFIDENCE_THRESHOLD } from '@alliance/core/scans/reading';
 import type { OcrEngine } from '../ocr/OcrEngine.ts';
+import type { OcrText } from '../ocr/OcrWorker.ts';
 import type { Rendering } from '../ocr/renderLine.ts';
 import { getHeight, type Box } from '../pixels/box.ts';
 import type { Plane } from '../pixels/components.ts';
@@ -22,10 +23,9 @@ export interface AmountField extends AmountFormat {
 }
 
 /** A line after one OCR pass, which is enough to tell whether it holds a value. */
-export interface ProbedLine {
+export interface ProbedLine extends OcrText {
   readonly box: Box;
   readonly ink: Plane;
-  readonly text: string;
 }
 
 interface Attempt extends Rendering {
@@ -34,12 +34,13 @@ interface Attempt extends Rendering {
 
 /** The game's digits are heavier and wider than Tesseract's training data, so these renderings thin and narrow them. */
 const BARE_ATTEMPTS: readonly [Attempt, ...Attempt[]] = [
-  { padding: 0.2, aspect: 0.8, gamma: 2.2 },
-  { padding: 0.1, aspect: 1, gamma: 1.5, isRaw: true },
   { padding: 0.35, aspect: 0.75, gamma: 2.2 },
   { padding: 0.2, aspect: 1.1, gamma: 2.2, isRaw: true },
   { padding: 0.08, aspect: 0.75, gamma: 2.2 },
-  { padding: 0.2, aspect: 0.95, gamma: 1 },
+  { padding: 0.3, aspect: 1, gamma: 2, sharpening: 5, spacing: 3, isRaw: true },
+  { padding: 0.2, aspect: 0.8, gamma: 2.2 },
+  { padding: 0.25, aspect: 1.1, gamma: 2, spacing: 4 },
+  { padding: 0.1, aspect: 1, gamma: 1.5, isRaw: true },
 ];
 
 /** Alternating whole lines with the last word checks where the value starts. */
@@ -73,6 +74,8 @@ const CAPTIONED_CHARACTERS = `${NUMERAL_CHARACTERS}:- ABCDEFGHIJKLMNOPQRSTUVWXYZ
 /** In pixels of the upload. Below it, all renderings tend to make the same error. */
 const MIN_RELIABLE_TEXT_HEIGHT = 7;
 const MIN_LARGE_TEXT_HEIGHT = 10;
+/** Clean digits score 0.95 or more. The game's open 4, which two renderings can both read as 6, scores less. */
+const MIN_CLEAN_CONFIDENCE = 0.93;
 
 function getAttempts({ hasCaption, style }: AmountField): readonly [Attempt, ...Attempt[]] {
   if (style === 'outlined') return OUTLINED_ATTEMPTS;
@@ -81,8 +84,7 @@ function getAttempts({ hasCaption, style }: AmountField): readonly [Attempt, ...
 
 export async function probeLine(engine: OcrEngine, image: RgbImage, box: Box, field: AmountField): Promise<ProbedLine> {
   const ink = await extractInk(image, box, field.style);
-  const { text } = await engine.recognizeLine(ink, getAttempts(field)[0]);
-  return { box, ink, text };
+  return { box, ink, ...(await engine.recognizeLine(ink, getAttempts(field)[0])) };
 }
 
 async function recognizeAttempt(engine: OcrEngine, ink: Plane, attempt: Attempt, field: AmountField): Promise<string> {
@@ -90,6 +92,11 @@ async function recognizeAttempt(engine: OcrEngine, ink: Plane, attempt: Attempt,
   const allowedCharacters = field.hasCaption ? CAPTIONED_CHARACTERS : NUMERAL_CHARACTERS;
   const attemptInk = field.hasCaption && attempt.isLastWord ? cropLastWord(ink) : ink;
   return (await engine.recognizeLine(attemptInk, attempt, { allowedCharacters })).text;
+}
+
+function getRequiredVoteCount(line: ProbedLine, field: AmountField, uploadedHeight: number): number {
+  if (field.hasCaption) return 3;
+  return line.confidence >= MIN_CLEAN_CONFIDENCE && uploadedHeight >= MIN_LARGE_TEXT_HEIGHT ? 2 : 4;
 }
 
 /** Reads `line` in further renderings until enough of them agree. */
@@ -100,7 +107,7 @@ export async function readAmount(
   field: AmountField,
 ): Promise<AmountReading> {
   const uploadedHeight = getHeight(line.box) / image.scale;
-  const minWeight = field.hasCaption || uploadedHeight < MIN_LARGE_TEXT_HEIGHT ? 3 : 2;
+  const minWeight = getRequiredVoteCount(line, field, uploadedHeight);
   const votes: AmountVote[] = [];
   for (const [index, attempt] of getAttempts(field).entries()) {
     const text = index === 0 ? line.text : await recognizeAttempt(engine, line.ink, attempt, field);
