@@ -3,16 +3,16 @@ import { approveJoinRequest } from '@alliance/core/alliance/joinCommands';
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
 import { removeMember } from '@alliance/core/members/memberCommands';
 import { setNotificationCategory } from '@alliance/core/notifications/notificationCommands';
-import { cancelMatch } from '@alliance/core/storms/matchCommands';
+import { cancelMatch, rescheduleMatch } from '@alliance/core/storms/matchCommands';
 import { confirmRoster, replaceStarter, setRosterRoles, setWithdrawal } from '@alliance/core/storms/rosterCommands';
 import { setAvailability } from '@alliance/core/storms/signupCommands';
 import { stormMatches } from '@alliance/core/storms/tables';
 import { MINUTES_PER_DAY } from '@alliance/core/time/timestamp';
-import { setTrainConductor, setTrainVip } from '@alliance/core/train/trainCommands';
+import { setTrainConductor, setTrainSettings, setTrainVip, voteForVip } from '@alliance/core/train/trainCommands';
 import { createSession } from '@alliance/server/auth/sessions';
 import { deliverEvent } from '@alliance/server/notifications/deliverEvent';
 import { listDevices } from '@alliance/server/notifications/devices';
-import { emitDueSignupReminders } from '@alliance/server/notifications/pushJobs';
+import { emitDueSignupReminders, emitDueVipElections } from '@alliance/server/notifications/pushJobs';
 import { checkReceipts } from '@alliance/server/notifications/tickets';
 import { writeAlliance } from '@alliance/server/sync/writeAlliance';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -132,6 +132,32 @@ describe('rosters', () => {
     expect(await getTitles()).toEqual({ leader: [], pim: ['You’re a starter'], tove: ['You’re a substitute'] });
   });
 
+  test('tells the roster about a new start time', async () => {
+    const matchId = await addDraftRoster();
+    await leader.execute(confirmRoster, { matchId });
+    await discardMessages();
+    const startsAt = '2027-01-15T11:00:00.000Z';
+
+    await leader.execute(rescheduleMatch, { matchId, team: 'A', startsAt, signupClosesAt: startsAt });
+
+    const titles = ['Your match has a new time'];
+    expect(await getTitles()).toEqual({ leader: [], pim: titles, tove: titles });
+  });
+
+  test('tells those whose role changes after the roster is published', async () => {
+    const matchId = await addDraftRoster();
+    await leader.execute(confirmRoster, { matchId });
+    await discardMessages();
+    const moves = [
+      { memberId: pim.memberId, role: null },
+      { memberId: tove.memberId, role: 'starter' as const },
+    ];
+
+    await leader.execute(setRosterRoles, { matchId, moves });
+
+    expect(await getTitles()).toEqual({ leader: [], pim: ['You’re off the roster'], tove: ['You’re a starter'] });
+  });
+
   test('tells officers that a starter has withdrawn', async () => {
     const matchId = await addDraftRoster();
     await leader.execute(confirmRoster, { matchId });
@@ -166,6 +192,37 @@ describe('train rota', () => {
       pim: ['Tove takes over your train'],
       tove: ['You conduct the train'],
     });
+  });
+
+  test('tells a conductor who is removed', async () => {
+    await leader.execute(setTrainConductor, { date: '2027-01-12', memberId: pim.memberId });
+    await discardMessages();
+
+    await leader.execute(setTrainConductor, { date: '2027-01-12', memberId: null });
+
+    expect(await getTitles()).toEqual({ leader: [], pim: ['You’re no longer on this train'], tove: [] });
+  });
+
+  test('tells the conductor about a new departure time', async () => {
+    await leader.execute(setTrainConductor, { date: '2027-01-12', memberId: pim.memberId });
+    await discardMessages();
+
+    await leader.execute(setTrainSettings, { departureTime: '09:00', timeZone: 'UTC', reminderMinutes: 15 });
+
+    expect(await getTitles()).toEqual({ leader: [], pim: ['Your train has a new time'], tove: [] });
+  });
+
+  test('tells the winner of the vote once, when it closes', async () => {
+    const date = '2027-01-16';
+    await leader.execute(setTrainSettings, { departureTime: '20:00', timeZone: 'UTC', reminderMinutes: 15 });
+    await leader.execute(setTrainConductor, { date, memberId: leader.memberId });
+    await pim.execute(voteForVip, { date, candidateId: tove.memberId });
+    await discardMessages();
+
+    server.clock.setTime('2027-01-16T19:30:00.000Z');
+    await Promise.all([emitDueVipElections(server.context), emitDueVipElections(server.context)]);
+
+    expect(await getTitles()).toEqual({ leader: [], pim: [], tove: ['You’re the train’s VIP'] });
   });
 
   test('tells an assigned VIP', async () => {

@@ -52,7 +52,7 @@ test('power and donations entry', async ({ openPhone }) => {
   await phone.setOffline(true);
   await phone.openLink('/records/donations?date=2026-01-05');
   await expect(phone.getField('Acorn')).toBeHidden();
-  await expect(phone.getText('5 Jan – 11 Jan')).toBeVisible();
+  await expect(phone.getText('5 – 11 Jan')).toBeVisible();
   await phone.capture('records-history-offline');
 });
 

@@ -45,4 +45,11 @@ export interface DatabaseSchema {
   pendingKudos: RecordRow<{ week: string; isDelivered: boolean }>;
   signupReminders: RecordRow<{ matchId: string; signupClosesAt: string }>;
   stormMatches: RecordRow<StormMatch>;
+  trainDays: RecordRow<{
+    date: string;
+    departsAt: string;
+    assignedVipId: string | null;
+    topCandidateId: string | null;
+  }>;
+  vipNotices: RecordRow<{ date: string; memberId: string }>;
 }

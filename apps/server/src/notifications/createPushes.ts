@@ -10,10 +10,15 @@ export const PUSH_EVENT_TYPES = [
   'signupsOpened',
   'signupReminderDue',
   'rosterPublished',
+  'rosterRoleChanged',
+  'matchRescheduled',
   'starterWithdrew',
   'starterReplaced',
   'conductorAssigned',
   'vipAssigned',
+  'vipElected',
+  'trainSeatRevoked',
+  'trainRescheduled',
   'announcementPosted',
   'joinRequested',
   'joinApproved',
@@ -27,11 +32,16 @@ export async function createPushes(context: PushContext, event: PushEvent): Prom
     case 'signupsOpened':
     case 'signupReminderDue':
     case 'rosterPublished':
+    case 'rosterRoleChanged':
+    case 'matchRescheduled':
     case 'starterWithdrew':
     case 'starterReplaced':
       return createStormPushes(context, event);
     case 'conductorAssigned':
     case 'vipAssigned':
+    case 'vipElected':
+    case 'trainSeatRevoked':
+    case 'trainRescheduled':
       return createTrainPushes(context, event);
     case 'announcementPosted':
       return createAnnouncementPushes(context, event.announcementId);

@@ -1,5 +1,7 @@
 import { emitDueSignupReminder, SIGNUP_REMINDER_LEAD_MINUTES } from '@alliance/core/storms/signupReminders';
 import { addMinutes } from '@alliance/core/time/timestamp';
+import { VOTE_CLOSE_LEAD_MINUTES } from '@alliance/core/train/schedule';
+import { emitVipElection } from '@alliance/core/train/vipElection';
 import type { ServerContext } from '../serverContext.ts';
 import { writeAlliance } from '../sync/writeAlliance.ts';
 import { PUSH_EVENT_TYPES } from './createPushes.ts';
@@ -21,6 +23,7 @@ export async function registerPushJobs(context: ServerContext): Promise<void> {
   });
   await jobs.schedule('push-receipts', '*/15 * * * *', () => checkReceipts(context));
   await jobs.schedule('signup-reminders', '*/5 * * * *', () => emitDueSignupReminders(context));
+  await jobs.schedule('vip-elections', '* * * * *', () => emitDueVipElections(context));
 }
 
 export async function emitDueSignupReminders(context: ServerContext): Promise<void> {
@@ -41,5 +44,27 @@ export async function emitDueSignupReminders(context: ServerContext): Promise<vo
     .execute();
   for (const { allianceId, id } of dueMatches) {
     await writeAlliance(context, allianceId, (writeContext) => emitDueSignupReminder(writeContext, id));
+  }
+}
+
+export async function emitDueVipElections(context: ServerContext): Promise<void> {
+  const currentTime = context.clock.getCurrentTime();
+  const dueDays = await context.database
+    .selectFrom('trainDays')
+    .leftJoin('vipNotices', (join) =>
+      join
+        .onRef('vipNotices.allianceId', '=', 'trainDays.allianceId')
+        .onRef('vipNotices.date', '=', 'trainDays.date')
+        .onRef('vipNotices.memberId', '=', 'trainDays.topCandidateId'),
+    )
+    .select(['trainDays.allianceId', 'trainDays.date'])
+    .where('vipNotices.date', 'is', null)
+    .where('trainDays.assignedVipId', 'is', null)
+    .where('trainDays.topCandidateId', 'is not', null)
+    .where('trainDays.departsAt', '>', currentTime)
+    .where('trainDays.departsAt', '<=', addMinutes(currentTime, VOTE_CLOSE_LEAD_MINUTES))
+    .execute();
+  for (const { allianceId, date } of dueDays) {
+    await writeAlliance(context, allianceId, (writeContext) => emitVipElection(writeContext, date));
   }
 }

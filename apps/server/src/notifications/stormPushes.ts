@@ -19,6 +19,10 @@ export async function createStormPushes(context: PushContext, event: StormEvent)
       return createSignupPushes(context, match, 'Sign-ups close soon');
     case 'rosterPublished':
       return [await createRolePush(context, match, 'starter'), await createRolePush(context, match, 'sub')];
+    case 'rosterRoleChanged':
+      return createRoleChangePushes(context, match, event);
+    case 'matchRescheduled':
+      return [await createReschedulePush(context, match)];
     case 'starterWithdrew':
       return createWithdrawalPushes(context, match, event.memberId);
     case 'starterReplaced':
@@ -70,6 +74,28 @@ async function createRolePush(context: PushContext, match: StormMatch, role: Ros
     ...createRosterContent(match),
     memberIds: slots.filter((slot) => slot.role === role && !slot.hasWithdrawn).map((slot) => slot.memberId),
     title: ROLE_TITLES[role],
+    body: describeMatch(context, match),
+  };
+}
+
+async function createRoleChangePushes(
+  context: PushContext,
+  match: StormMatch,
+  { memberId, role }: { memberId: string; role: RosterRole | null },
+): Promise<Push[]> {
+  const slot = await context.records.get(rosterSlots, { matchId: match.id, memberId });
+  if ((slot?.role ?? null) !== role) return [];
+  const title = role === null ? 'You’re off the roster' : ROLE_TITLES[role];
+  return [{ ...createRosterContent(match), memberIds: [memberId], title, body: describeMatch(context, match) }];
+}
+
+/** A phone keeps the reminder for the old time until it next syncs. */
+async function createReschedulePush(context: PushContext, match: StormMatch): Promise<Push> {
+  const slots = await context.records.listBy(rosterSlots, 'matchId', match.id);
+  return {
+    ...createRosterContent(match),
+    memberIds: slots.filter((slot) => !slot.hasWithdrawn).map((slot) => slot.memberId),
+    title: 'Your match has a new time',
     body: describeMatch(context, match),
   };
 }

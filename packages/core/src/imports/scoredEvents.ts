@@ -1,5 +1,4 @@
 import sortBy from 'lodash/sortBy.js';
-import { allianceProfiles } from '../alliance/tables.ts';
 import { EXERCISE_CATEGORIES } from '../exercises/exerciseWrites.ts';
 import { exercises } from '../exercises/tables.ts';
 import type { RecordView } from '../records/recordStore.ts';
@@ -8,8 +7,9 @@ import { getMatchState } from '../storms/matchState.ts';
 import { SCORE_CATEGORIES_BY_STORM } from '../storms/results.ts';
 import { stormMatches } from '../storms/tables.ts';
 import type { CalendarDate } from '../time/calendar.ts';
-import { DEFAULT_RESET_TIME, getGameDay } from '../time/gameTime.ts';
+import { getGameDay } from '../time/gameTime.ts';
 import type { Timestamp } from '../time/timestamp.ts';
+import { getResetTime } from '../timers/armsRace.ts';
 
 /** An event that has taken place and can hold scores. */
 export interface ScoredEvent {
@@ -28,7 +28,7 @@ const EXERCISE_NAMES = { marshal: "Marshal's Guard", sandworm: 'Sandworm Battle'
 
 /** Returns the events that have taken place, latest first. */
 export function listScoredEvents(view: RecordView, currentTime: Timestamp): ScoredEvent[] {
-  const resetTime = view.get(allianceProfiles, {})?.resetTime ?? DEFAULT_RESET_TIME;
+  const resetTime = getResetTime(view);
   const matchEvents = view
     .list(stormMatches)
     .filter((match) => match.isClosed || getMatchState(match, currentTime) === 'review')
@@ -39,14 +39,12 @@ export function listScoredEvents(view: RecordView, currentTime: Timestamp): Scor
       categories: SCORE_CATEGORIES_BY_STORM[match.type],
       isClosed: match.isClosed,
     }));
-  const exerciseEvents = view
-    .list(exercises)
-    .map(({ id, kind, date }) => ({
-      id,
-      name: EXERCISE_NAMES[kind],
-      date,
-      categories: EXERCISE_CATEGORIES,
-      isClosed: false,
-    }));
+  const exerciseEvents = view.list(exercises).map(({ id, kind, date }) => ({
+    id,
+    name: EXERCISE_NAMES[kind],
+    date,
+    categories: EXERCISE_CATEGORIES,
+    isClosed: false,
+  }));
   return sortBy([...matchEvents, ...exerciseEvents], ['date', 'name']).reverse();
 }

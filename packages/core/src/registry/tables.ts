@@ -19,7 +19,7 @@ import { objectives, seasonStarts, territoryTargets } from '../season/tables.ts'
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signupReminders, signups, standingAvailabilities, stormMatches } from '../storms/tables.ts';
 import { phaseAlerts, themeCorrections } from '../timers/tables.ts';
-import { trainDays, trainSettings, trainTallies, trainVotes } from '../train/tables.ts';
+import { trainDays, trainSettings, trainTallies, trainVotes, vipNotices } from '../train/tables.ts';
 
 /** Every table that commands write. */
 export const TABLES: readonly Table[] = [
@@ -72,6 +72,7 @@ export const TABLES: readonly Table[] = [
   trainSettings,
   trainTallies,
   trainVotes,
+  vipNotices,
   vsRecords,
 ];
 

@@ -45,6 +45,8 @@ export const rescheduleMatch = defineCommand({
       await requireValidRoster(records, match);
     }
     if (areSignupsOpen(match, currentTime)) await applyStandingAvailability(context, match);
+    if (match.preparation === 'rostered' && match.startsAt !== previousMatch.startsAt)
+      context.emit({ type: 'matchRescheduled', matchId });
   },
 });
 

@@ -22,13 +22,16 @@ export const setRosterRoles = defineCommand({
       v.maxLength(2 * (MAX_STARTER_COUNT + MAX_SUBSTITUTE_COUNT)),
     ),
   }),
-  async execute({ records, actor }, { matchId, moves }) {
+  async execute({ records, actor, emit }, { matchId, moves }) {
     requireOfficer(actor);
     const match = await records.getOrThrow(stormMatches, { id: matchId });
     requireUnclosedMatch(match);
     for (const { memberId, role } of moves) {
       if (role !== null) await getActiveMember(records, memberId);
+      const previousRole = (await records.get(rosterSlots, { matchId, memberId }))?.role ?? null;
       await putRosterRole(records, match, memberId, role);
+      if (match.preparation === 'rostered' && role !== previousRole)
+        emit({ type: 'rosterRoleChanged', matchId, memberId, role });
     }
     await requireValidRoster(records, match);
   },

@@ -62,3 +62,12 @@ export const trainTallies = defineTable({
   readers: 'alliance',
   historyField: 'date',
 });
+
+/** The winner of a day's vote who has been notified. */
+export const vipNotices = defineTable({
+  name: 'vipNotices',
+  schema: v.object({ date: v.string(), memberId: v.string() }),
+  keyFields: ['date'],
+  indexFields: [],
+  readers: 'server',
+});

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { updateAlliance } from '../alliance/profileCommands.ts';
 import { removeMember } from '../members/memberCommands.ts';
 import type { Member } from '../members/tables.ts';
 import { TestAlliance } from '../testing/TestAlliance.ts';
@@ -222,4 +223,12 @@ describe('the settings', () => {
       await expect(alliance.execute(setTrainSettings, settings)).rejects.toMatchObject({ code: 'invalidInput' });
     },
   );
+});
+
+test('a train without settings of its own follows a change of the alliance time zone', async () => {
+  const details = { name: 'Night Wolves', tag: 'WOLF', server: 1, isCanyonEnabled: true };
+
+  await alliance.execute(updateAlliance, { ...details, timeZone: 'Asia/Tokyo' });
+
+  expect(getTrainDay(alliance.view, date).departsAt).toBe('2027-01-12T11:00:00.000Z');
 });

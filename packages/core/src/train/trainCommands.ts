@@ -5,20 +5,24 @@ import { defineCommand } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import { Refusal } from '../records/refusal.ts';
 import { DateSchema } from '../time/calendar.ts';
-import { getDepartureTime, hasDeparted, isVoteOpen, TrainSettingsInputSchema } from './schedule.ts';
-import { trainDays, trainSettings, trainVotes } from './tables.ts';
-import { putConductor, putTrainDay, putVote, readTrainDay } from './trainWrites.ts';
+import { getVipId, hasDeparted, isVoteOpen, TrainSettingsInputSchema } from './schedule.ts';
+import { trainSettings, trainVotes } from './tables.ts';
+import {
+  emitSeatRevocation,
+  putConductor,
+  putTrainDay,
+  putVote,
+  readTrainDay,
+  rescheduleUpcomingTrains,
+} from './trainWrites.ts';
 
 export const setTrainSettings = defineCommand({
   name: 'setTrainSettings',
   input: TrainSettingsInputSchema,
-  async execute({ records, actor, currentTime }, settings) {
-    requireOfficer(actor);
-    records.put(trainSettings, settings);
-    for (const day of await records.list(trainDays)) {
-      if (hasDeparted(day, currentTime)) continue;
-      records.put(trainDays, { ...day, departsAt: getDepartureTime(day.date, settings) });
-    }
+  async execute(context, settings) {
+    requireOfficer(context.actor);
+    context.records.put(trainSettings, settings);
+    await rescheduleUpcomingTrains(context);
   },
 });
 
@@ -49,7 +53,8 @@ export const applyTrainProposal = defineCommand({
 export const setTrainVip = defineCommand({
   name: 'setTrainVip',
   input: v.object({ date: DateSchema, memberId: v.nullable(IdSchema) }),
-  async execute({ records, actor, currentTime, emit }, { date, memberId }) {
+  async execute(context, { date, memberId }) {
+    const { records, actor, currentTime, emit } = context;
     requireOfficer(actor);
     const day = await readTrainDay(records, date);
     if (memberId === day.assignedVipId) return;
@@ -59,6 +64,8 @@ export const setTrainVip = defineCommand({
       if (!hasDeparted(day, currentTime)) emit({ type: 'vipAssigned', date, memberId });
     }
     putTrainDay(records, { ...day, assignedVipId: memberId });
+    const previousVipId = getVipId(day, currentTime);
+    if (previousVipId !== memberId) emitSeatRevocation(context, day, previousVipId);
   },
 });
 

@@ -3,16 +3,35 @@ import { getActiveMember } from '../members/memberQueries.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import type { CalendarDate } from '../time/calendar.ts';
-import { createDefaultTrainSettings, createTrainDay, hasDeparted } from './schedule.ts';
-import { trainDays, trainSettings, trainTallies, trainVotes, type TrainDay } from './tables.ts';
+import { createDefaultTrainSettings, createTrainDay, getDepartureTime, hasDeparted } from './schedule.ts';
+import { trainDays, trainSettings, trainTallies, trainVotes, type TrainDay, type TrainSettings } from './tables.ts';
 import { sortTallies } from './trainQueries.ts';
+
+async function readTrainSettings(records: RecordStore): Promise<TrainSettings> {
+  const { timeZone } = await records.getOrThrow(allianceProfiles, {});
+  return (await records.get(trainSettings, {})) ?? createDefaultTrainSettings(timeZone);
+}
 
 /** Returns the stored day, or an unassigned one. */
 export async function readTrainDay(records: RecordStore, date: CalendarDate): Promise<TrainDay> {
-  const storedDay = await records.get(trainDays, { date });
-  if (storedDay) return storedDay;
-  const { timeZone } = await records.getOrThrow(allianceProfiles, {});
-  return createTrainDay(date, (await records.get(trainSettings, {})) ?? createDefaultTrainSettings(timeZone));
+  return (await records.get(trainDays, { date })) ?? createTrainDay(date, await readTrainSettings(records));
+}
+
+/** Call it after a change of the train settings, or of the alliance time zone, which is their default. */
+export async function rescheduleUpcomingTrains({ records, currentTime, emit }: WriteContext): Promise<void> {
+  const settings = await readTrainSettings(records);
+  for (const day of await records.list(trainDays)) {
+    if (hasDeparted(day, currentTime)) continue;
+    const departsAt = getDepartureTime(day.date, settings);
+    if (departsAt === day.departsAt) continue;
+    records.put(trainDays, { ...day, departsAt });
+    if (departsAt > currentTime) emit({ type: 'trainRescheduled', date: day.date });
+  }
+}
+
+/** The member's phone holds a reminder until it next syncs, so they must be told. A `memberId` of null is an empty seat. */
+export function emitSeatRevocation({ currentTime, emit }: WriteContext, day: TrainDay, memberId: string | null): void {
+  if (memberId !== null && !hasDeparted(day, currentTime)) emit({ type: 'trainSeatRevoked', date: day.date, memberId });
 }
 
 /** Writes `day`, or deletes it when it names nobody. */
@@ -47,6 +66,7 @@ export async function putConductor(context: WriteContext, day: TrainDay, memberI
   if (memberId === day.conductorId) return;
   if (memberId === null) {
     putTrainDay(records, { ...day, conductorId: null });
+    emitSeatRevocation(context, day, day.conductorId);
     return;
   }
   await getActiveMember(records, memberId);

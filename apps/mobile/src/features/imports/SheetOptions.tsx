@@ -9,7 +9,7 @@ import { formatDayAndMonth } from '../../i18n/formatTime.ts';
 import { ChoiceChips, SegmentedControl } from '../../ui/choices.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DateRow } from '../shared/DateRow.tsx';
-import { formatWeekRange } from '../records/periodText.ts';
+import { formatWeekRange } from '../stats/formatStats.ts';
 import { EventChoice } from './EventChoice.tsx';
 import type { ImportDraft } from './ImportDraft.ts';
 

@@ -23,7 +23,7 @@ import { useCopyText } from '../shared/useCopyText.ts';
 import { useAlliance } from '../shell/contexts.ts';
 import { DateSheet } from './DateSheet.tsx';
 import type { PeriodProps } from './PeriodTabs.tsx';
-import { formatWeekRange } from './periodText.ts';
+import { formatWeekRange } from '../stats/formatStats.ts';
 
 interface RecordsMenuButtonProps extends PeriodProps {
   readonly order: EntryOrder;

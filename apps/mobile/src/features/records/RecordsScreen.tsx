@@ -25,7 +25,7 @@ import { NoSearchResults } from '../shared/NoSearchResults.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import { PeriodCard } from './PeriodCard.tsx';
 import { PeriodTabs, type PeriodProps } from './PeriodTabs.tsx';
-import { formatWeekRange } from './periodText.ts';
+import { formatWeekRange } from '../stats/formatStats.ts';
 import { RECORD_KINDS, type RecordKind } from './recordKinds.ts';
 import { RecordsEditor } from './RecordsEditor.tsx';
 import { RecordsList } from './RecordsList.tsx';

@@ -1,14 +1,10 @@
 import { isWeeklyMetric, type MetricPeriod } from '@alliance/core/contributions/metrics';
-import { addDays, addWeeks, getWeekStart, type CalendarDate } from '@alliance/core/time/calendar';
+import { addWeeks, getWeekStart, type CalendarDate } from '@alliance/core/time/calendar';
 import { t } from 'i18next';
-import { formatDayAndMonth, formatRelativeDate } from '../../i18n/formatTime.ts';
+import { formatRelativeDate } from '../../i18n/formatTime.ts';
+import { formatWeekRange } from '../stats/formatStats.ts';
 
-/** `11 Jan – 17 Jan` */
-export function formatWeekRange(week: CalendarDate): string {
-  return t('records.weekRange', { start: formatDayAndMonth(week), end: formatDayAndMonth(addDays(week, 6)) });
-}
-
-/** `This week`, `4 Jan – 10 Jan`, `Today` or `Tue 12 Jan`. */
+/** `This week`, `4 – 10 Jan`, `Today` or `Tue 12 Jan`. */
 export function formatPeriod({ metric, date }: MetricPeriod, today: CalendarDate): string {
   if (!isWeeklyMetric(metric)) return formatRelativeDate(date, today);
   const currentWeek = getWeekStart(today);

@@ -12,7 +12,6 @@ export const recordsText = {
   week: 'Week',
   thisWeek: 'This week',
   lastWeek: 'Last week',
-  weekRange: '{{start}} – {{end}}',
   earlier: 'Earlier',
   later: 'Later',
   recorded: '{{recordedCount}} of {{memberCount}} recorded',

@@ -23,6 +23,16 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       foreign key (alliance_id, top_candidate_id) references members deferrable initially deferred
     );
 
+    create index on train_days (departs_at);
+
+    create table vip_notices (
+      alliance_id uuid not null,
+      date date not null,
+      member_id uuid not null,
+      primary key (alliance_id, date),
+      foreign key (alliance_id, member_id) references members deferrable initially deferred
+    );
+
     create table train_votes (
       alliance_id uuid not null,
       date date not null,
