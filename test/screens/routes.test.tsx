@@ -43,7 +43,8 @@ describe('for an R5', () => {
   });
 
   const matchTabPatterns = MATCH_TAB_NAMES.map((name) => `/matches/[matchId]?tab=${name}`);
-  test.each([...listPatterns('(alliance)'), ...matchTabPatterns])('renders %s', (pattern) =>
-    expectRendered(services, pattern),
+  test.each([...listPatterns('(alliance)'), ...listPatterns('(account)'), ...matchTabPatterns])(
+    'renders %s',
+    (pattern) => expectRendered(services, pattern),
   );
 });

@@ -25,6 +25,7 @@ export async function createPreviewServices(): Promise<Services> {
       deleteToken: async () => sessionStorage.removeItem('token'),
     },
     deviceClock: systemClock,
+    deviceName: 'Browser preview',
     createId: () => crypto.randomUUID(),
     subscribeToConnectivity(listener) {
       for (const event of CONNECTIVITY_EVENTS) addEventListener(event, listener);

@@ -28,6 +28,7 @@ export const refusalText = {
   invalidCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
   invalidCredentials: 'That e-mail and password don’t match.',
   mailUnavailable: 'We couldn’t send the e-mail. Check the address and try again.',
+  wrongPassword: 'That isn’t your current password.',
 
   // Alliance and members
   aliasTaken: '“{{alias}}” already means {{name}}. If they’re the same player, merge the two.',

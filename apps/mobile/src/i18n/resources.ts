@@ -1,3 +1,4 @@
+import { accountText } from '../features/account/text.ts';
 import { allianceText } from '../features/alliance/text.ts';
 import { announcementsText } from '../features/announcements/text.ts';
 import { authText } from '../features/auth/text.ts';
@@ -35,6 +36,7 @@ import { refusalText } from './refusalText.ts';
 import { validationText } from './validationText.ts';
 
 export const translation = {
+  account: accountText,
   alliance: allianceText,
   announcements: announcementsText,
   auth: authText,

@@ -1,5 +1,6 @@
 import { systemClock } from '@alliance/core/time/timestamp';
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services.ts';
 import { subscribeToConnectivity } from './connectivity.ts';
@@ -20,6 +21,7 @@ export function createNativeServices(apiUrl: string): Services {
     database: openSqliteDatabase(),
     keychain,
     deviceClock: systemClock,
+    deviceName: Constants.deviceName,
     createId: () => randomUUID().toLowerCase(),
     subscribeToConnectivity,
     showToast,

@@ -1,4 +1,5 @@
 import { AccountSchema, SessionSchema, type Account } from '@alliance/core/accounts/schemas';
+import type { DeleteAccountInput } from '@alliance/core/personalData/schemas';
 import { Mutex } from 'async-mutex';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import * as v from 'valibot';
@@ -66,11 +67,11 @@ export class SessionStore {
   }
 
   /** Calls a route that replies with a session, such as `/auth/sign-in`. Throws its refusal. */
-  async signIn(path: string, credentials: unknown): Promise<void> {
+  async signIn(path: string, credentials: object): Promise<void> {
     const { token, account } = await this.api.request({
       method: 'POST',
       path,
-      body: credentials,
+      body: { ...credentials, deviceName: this.services.deviceName },
       reply: SessionSchema,
     });
     await this.mutex.runExclusive(async () => {
@@ -88,10 +89,16 @@ export class SessionStore {
     return this.mutex.runExclusive(async () => {
       await this.closeAlliance();
       this.api.request({ method: 'POST', path: '/auth/sign-out', reply: v.unknown() }).catch(() => {});
-      this.api.token = null;
-      await this.storeAccount(null);
-      await this.services.keychain.deleteToken();
-      await this.enterStoredState();
+      await this.clearSession();
+    });
+  }
+
+  /** Deletes the account on the server, and then everything on this phone. Throws the server's refusal. */
+  deleteAccount(userId: string, input: DeleteAccountInput): Promise<void> {
+    // Holding the mutex keeps the socket's closing from being reported as an expired session.
+    return this.mutex.runExclusive(async () => {
+      await this.api.request({ method: 'POST', path: `/users/${userId}/deletion`, body: input, reply: v.unknown() });
+      await this.clearSession();
     });
   }
 
@@ -113,6 +120,13 @@ export class SessionStore {
     if (membership?.status === 'pending' && this.state.status === 'withoutAlliance') {
       this.showNotice({ type: 'joinRequestDeclined', allianceName: membership.allianceName });
     }
+  }
+
+  private async clearSession(): Promise<void> {
+    this.api.token = null;
+    await this.storeAccount(null);
+    await this.services.keychain.deleteToken();
+    await this.enterStoredState();
   }
 
   private refreshAccountInBackground(): void {

@@ -29,6 +29,8 @@ export interface SyncServices {
   readonly database: SqlDatabase;
   readonly keychain: Keychain;
   readonly deviceClock: Clock;
+  /** Labels the session in the list of signed-in devices. */
+  readonly deviceName?: string;
   /** Returns a random UUID in lower case. */
   readonly createId: () => string;
   /** Calls `listener` when the network changes or the app returns to the foreground. Returns an unsubscribe function. */

@@ -7,7 +7,7 @@ import { Refusal } from '@alliance/core/records/refusal';
 import { TABLES } from '@alliance/core/registry/tables';
 import { sql } from 'kysely';
 import { getActor, selectActors, type Caller } from '../auth/actors.ts';
-import { isConstraintViolation } from '../database/database.ts';
+import { isConstraintViolation, type Database } from '../database/database.ts';
 import type { ServerContext } from '../serverContext.ts';
 import { notifyChange } from '../sync/changeChannel.ts';
 import { AllianceWrite, lockAlliance } from '../sync/writeAlliance.ts';
@@ -54,10 +54,15 @@ export async function deleteAlliance({ database }: ServerContext, caller: Caller
     requireLeader(await getActor(transaction, caller));
     const actors = await selectActors(transaction, allianceId).execute();
     if (actors.length > 1) throw new Refusal('allianceHasOtherAccounts');
-    for (const tableName of [...SERVER_TABLE_NAMES, ...TABLES.map((table) => table.name)]) {
-      await sql`delete from ${sql.table(tableName)} where alliance_id = ${allianceId}`.execute(transaction);
-    }
-    await transaction.deleteFrom('alliances').where('id', '=', allianceId).execute();
-    await sql`select ${notifyChange(allianceId)}`.execute(transaction);
+    await deleteAllianceRows(transaction, allianceId);
   });
+}
+
+/** The alliance must be locked. */
+export async function deleteAllianceRows(transaction: Database, allianceId: string): Promise<void> {
+  for (const tableName of [...SERVER_TABLE_NAMES, ...TABLES.map((table) => table.name)]) {
+    await sql`delete from ${sql.table(tableName)} where alliance_id = ${allianceId}`.execute(transaction);
+  }
+  await transaction.deleteFrom('alliances').where('id', '=', allianceId).execute();
+  await sql`select ${notifyChange(allianceId)}`.execute(transaction);
 }

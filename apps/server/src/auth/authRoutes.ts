@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DeviceNameSchema } from '@alliance/core/accounts/devices';
 import { CodeCredentialsSchema, RequestCodeSchema, SignInSchema, type Session } from '@alliance/core/accounts/schemas';
 import { parseInput, Refusal } from '@alliance/core/records/refusal';
 import type { FastifyInstance } from 'fastify';
@@ -21,8 +22,8 @@ export function registerAuthRoutes(app: FastifyInstance, context: ServerContext)
   });
   const limitSignIns = createRateLimit(pool, { name: 'signInsByEmail', requestCount: 100, windowMinutes: 60 });
 
-  async function startSession(userId: string): Promise<Session> {
-    return { token: await createSession(context, userId), account: await getAccount(database, userId) };
+  async function startSession(userId: string, deviceName: string): Promise<Session> {
+    return { token: await createSession(context, userId, deviceName), account: await getAccount(database, userId) };
   }
 
   app.post('/auth/codes', async (request) => {
@@ -36,6 +37,7 @@ export function registerAuthRoutes(app: FastifyInstance, context: ServerContext)
   // Only the owner of the mailbox gets past the code, so only they learn whether the account exists.
   app.post('/auth/register', async (request) => {
     const { email, code, password } = parseInput(CodeCredentialsSchema, request.body);
+    const { deviceName } = parseInput(DeviceNameSchema, request.body);
     await limitAddress(request.ip);
     await consumeEmailCode(context, email, 'register', code);
     const user = await database
@@ -45,11 +47,12 @@ export function registerAuthRoutes(app: FastifyInstance, context: ServerContext)
       .returning('id')
       .executeTakeFirst();
     if (!user) throw new Refusal('accountExists');
-    return startSession(user.id);
+    return startSession(user.id, deviceName);
   });
 
   app.post('/auth/reset-password', async (request) => {
     const { email, code, password } = parseInput(CodeCredentialsSchema, request.body);
+    const { deviceName } = parseInput(DeviceNameSchema, request.body);
     await limitAddress(request.ip);
     await consumeEmailCode(context, email, 'resetPassword', code);
     const passwordHash = await hashSecret(password);
@@ -64,11 +67,12 @@ export function registerAuthRoutes(app: FastifyInstance, context: ServerContext)
       await transaction.deleteFrom('sessions').where('userId', '=', user.id).execute();
       return user.id;
     });
-    return startSession(userId);
+    return startSession(userId, deviceName);
   });
 
   app.post('/auth/sign-in', async (request) => {
     const { email, password } = parseInput(SignInSchema, request.body);
+    const { deviceName } = parseInput(DeviceNameSchema, request.body);
     await limitAddress(request.ip);
     await limitSignInsFromAddress(`${email} ${request.ip}`);
     await limitSignIns(email);
@@ -79,7 +83,7 @@ export function registerAuthRoutes(app: FastifyInstance, context: ServerContext)
       .executeTakeFirst();
     const isCorrect = await verifySecret(password, user?.passwordHash);
     if (!user || !isCorrect) throw new Refusal('invalidCredentials');
-    return startSession(user.id);
+    return startSession(user.id, deviceName);
   });
 
   app.post('/auth/sign-out', async (request) => {

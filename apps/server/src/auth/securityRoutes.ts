@@ -52,7 +52,11 @@ export function registerSecurityRoutes(app: FastifyInstance, context: ServerCont
         .where((row) => row.and({ id: userId, passwordHash: user.passwordHash }))
         .returning('id')
         .executeTakeFirstOrThrow(() => new Refusal('wrongPassword'));
-      await transaction.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '!=', tokenHash).execute();
+      await transaction
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('tokenHash', '!=', tokenHash)
+        .execute();
       await closeSignedOutSockets(transaction, userId);
     });
     return {};

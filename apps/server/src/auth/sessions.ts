@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import type { SignedInDevice } from '@alliance/core/accounts/devices';
 import { Refusal } from '@alliance/core/records/refusal';
 import { addMinutes, MINUTES_PER_DAY } from '@alliance/core/time/timestamp';
 import type { FastifyRequest } from 'fastify';
@@ -17,7 +18,11 @@ function hashToken(token: string): string {
 }
 
 /** Returns the new session's token. Only its hash is stored. */
-export async function createSession({ database, clock }: ServerContext, userId: string): Promise<string> {
+export async function createSession(
+  { database, clock }: ServerContext,
+  userId: string,
+  deviceName = '',
+): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const createdAt = clock.getCurrentTime();
   await database
@@ -25,6 +30,7 @@ export async function createSession({ database, clock }: ServerContext, userId: 
     .values({
       tokenHash: hashToken(token),
       userId,
+      deviceName,
       createdAt,
       expiresAt: addMinutes(createdAt, SESSION_LIFETIME_MINUTES),
     })
@@ -54,4 +60,25 @@ export async function authenticateRequest(context: ServerContext, request: Fasti
   const [scheme, token] = request.headers.authorization?.split(' ') ?? [];
   if (scheme !== 'Bearer' || !token) throw new Refusal('notSignedIn');
   return authenticateToken(context, token);
+}
+
+/** Lists the unexpired sessions of the user of `session`, the most recently used first. */
+export async function listSignedInDevices(
+  { database, clock }: ServerContext,
+  session: ActiveSession,
+): Promise<SignedInDevice[]> {
+  const sessions = await database
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'tokenHash', 'createdAt', 'expiresAt'])
+    .where('userId', '=', session.userId)
+    .where('expiresAt', '>', clock.getCurrentTime())
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  return sessions.map(({ id, deviceName, tokenHash, createdAt, expiresAt }) => ({
+    id,
+    name: deviceName,
+    signedInAt: createdAt,
+    lastUsedAt: addMinutes(expiresAt, -SESSION_LIFETIME_MINUTES),
+    isCurrent: tokenHash === session.tokenHash,
+  }));
 }

@@ -14,7 +14,15 @@ type RecordRow<TRecord> = TRecord & { allianceId: string };
 /** The tables that the server queries by name. */
 export interface DatabaseSchema {
   users: { id: string; email: string; passwordHash: string; createdAt: string };
-  sessions: { tokenHash: string; userId: string; createdAt: string; expiresAt: string; pushToken: string | null };
+  sessions: {
+    id: Generated<string>;
+    deviceName: string;
+    tokenHash: string;
+    userId: string;
+    createdAt: string;
+    expiresAt: string;
+    pushToken: string | null;
+  };
   pushTickets: { id: string; pushToken: string; createdAt: string };
   emailCodes: { email: string; purpose: CodePurpose; codeHash: string; attemptCount: number; expiresAt: string };
   rateLimits: { key: string; points: number; expire: number | null };
@@ -38,6 +46,7 @@ export interface DatabaseSchema {
 
   accountLinks: RecordRow<{ userId: string; joinRequestId: string | null; memberId: string | null }>;
   allianceProfiles: RecordRow<AllianceProfile>;
+  formerLinks: RecordRow<{ userId: string; memberId: string }>;
   inviteCodes: RecordRow<{ code: string }>;
   joinRequests: RecordRow<JoinRequest>;
   matchTemplates: RecordRow<MatchTemplate>;

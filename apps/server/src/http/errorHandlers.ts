@@ -7,6 +7,7 @@ const STATUSES_BY_CODE: Partial<Record<RefusalCode, number>> = {
   invalidInput: 400,
   invalidCode: 400,
   invalidCredentials: 400,
+  wrongPassword: 400,
   notSignedIn: 401,
   proRequired: 402,
   leaderOnly: 403,

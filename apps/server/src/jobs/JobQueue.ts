@@ -1,4 +1,5 @@
 import type { AllianceEvent } from '@alliance/core/registry/events';
+import { sql } from 'kysely';
 import type pg from 'pg';
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Database } from '../database/database.ts';
@@ -61,6 +62,14 @@ export class JobQueue {
     await this.boss.createQueue(queueName, RETRY_OPTIONS);
     await this.boss.schedule(queueName, cron);
     await this.boss.work(queueName, handle);
+  }
+
+  /** pg-boss keeps a finished job's data for days, and has no API that deletes by data. */
+  async deleteFinishedJobs(transaction: Database, allianceId: string): Promise<void> {
+    await sql`
+      delete from pgboss.job
+      where state in ('completed', 'cancelled', 'failed') and data ->> 'allianceId' = ${allianceId}
+    `.execute(transaction);
   }
 
   /** Enqueues in `transaction`, so that the jobs exist exactly when the changes do. */

@@ -44,6 +44,8 @@ export const CodeCredentialsSchema = v.object({
 
 export const SignInSchema = v.object({ email: EmailSchema, password: PasswordSchema });
 
+export const ChangePasswordSchema = v.object({ currentPassword: PasswordSchema, newPassword: NewPasswordSchema });
+
 const MembershipSchema = v.object({
   status: v.picklist(['pending', 'active']),
   allianceId: v.string(),

@@ -84,7 +84,7 @@ export const unlinkAccount = defineCommand({
   async execute({ records, actor }, { memberId }) {
     const member = await getActiveMember(records, memberId);
     requireManagerOf(actor, member);
-    await removeAccountLink(records, member);
+    await removeAccountLink(records, member, { isOwnEntry: false });
   },
 });
 

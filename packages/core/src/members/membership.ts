@@ -3,6 +3,7 @@ import { deleteMemberTimeOff } from '../attendance/timeOff.ts';
 import { deleteGoals } from '../goals/deleteGoals.ts';
 import { deleteMemberPins } from '../hive/pinWrites.ts';
 import { deleteAlertRecords } from '../notifications/deleteAlertRecords.ts';
+import { putFormerLink } from '../personalData/formerLinks.ts';
 import type { WriteContext } from '../records/command.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -82,9 +83,17 @@ export async function requireNotLastLeader(records: RecordStore, member: Member)
   if (isLastLeader(member, await records.listBy(members, 'status', 'active'))) throw new Refusal('lastLeader');
 }
 
-/** Ends the access of the account that is linked to `member`, and returns the updated member. */
-export async function removeAccountLink(records: RecordStore, member: Member): Promise<Member> {
+/**
+ * Ends the access of the account that is linked to `member`, and returns the updated member.
+ * With `isOwnEntry`, deleting that account later still erases the entry.
+ */
+export async function removeAccountLink(
+  records: RecordStore,
+  member: Member,
+  { isOwnEntry }: { isOwnEntry: boolean },
+): Promise<Member> {
   await requireNotLastLeader(records, member);
+  await putFormerLink(records, member.id, isOwnEntry);
   for (const link of await records.listBy(accountLinks, 'memberId', member.id)) records.delete(accountLinks, link);
   await deleteAlertRecords(records, member.id);
   await deleteGoals(records, member.id);
@@ -96,7 +105,7 @@ export async function removeAccountLink(records: RecordStore, member: Member): P
 /** Makes `member` a former member: access and future duties end, and history stays. */
 export async function endMembership(context: WriteContext, member: Member): Promise<void> {
   const { records, currentTime } = context;
-  const unlinkedMember = await removeAccountLink(records, member);
+  const unlinkedMember = await removeAccountLink(records, member, { isOwnEntry: true });
   const tenures = member.tenures.map((tenure) => ({ ...tenure, leftAt: tenure.leftAt ?? currentTime }));
   records.put(members, { ...unlinkedMember, status: 'left', tenures });
   await removeMemberFromUpcomingMatches(context, member.id);

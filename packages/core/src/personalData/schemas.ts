@@ -3,7 +3,7 @@ import * as v from 'valibot';
 export const DELETION_CONFIRMATION = 'DELETE';
 
 export const DeleteAccountSchema = v.object({
-  confirmation: v.pipe(v.string(), v.trim(), v.value(DELETION_CONFIRMATION, 'deletionConfirmation')),
+  confirmation: v.pipe(v.string(), v.trim(), v.value(DELETION_CONFIRMATION)),
   /** Whether the user was told that the alliance is deleted too. Without it, the last R5 is refused. */
   includesAlliance: v.boolean(),
 });

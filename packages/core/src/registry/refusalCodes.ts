@@ -26,6 +26,7 @@ export const REFUSAL_CODES = [
   'invalidCode',
   'invalidCredentials',
   'mailUnavailable',
+  'wrongPassword',
 
   // Alliance and members
   'aliasTaken',

@@ -10,6 +10,7 @@ import { matchTemplates } from '../matchTemplates/tables.ts';
 import { memberChanges, memberMerges, memberNotes, members, powerSnapshots } from '../members/tables.ts';
 import { mutedCategories } from '../notifications/tables.ts';
 import { pacts } from '../pacts/tables.ts';
+import { formerLinks } from '../personalData/tables.ts';
 import { battlePlans, planAssignments, savedPlans } from '../plans/tables.ts';
 import type { Table } from '../records/table.ts';
 import { scheduledEvents } from '../scheduledEvents/tables.ts';
@@ -32,6 +33,7 @@ export const TABLES: readonly Table[] = [
   busterDayMarks,
   donations,
   exercises,
+  formerLinks,
   goals,
   hiveImages,
   hivePins,

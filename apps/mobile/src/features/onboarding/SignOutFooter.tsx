@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useSession } from '../shell/contexts.ts';
 
@@ -12,7 +13,10 @@ export function SignOutFooter({ email }: { readonly email: string }): ReactEleme
       <Text variant="caption" color="textMuted" align="center">
         {t('onboarding.signedInAs', { email })}
       </Text>
-      <Button label={t('settings.signOut.action')} variant="link" isSmall onPress={() => session.signOut()} />
+      <Row justify="center" gap={0} wraps>
+        <Button label={t('account.title')} variant="link" isSmall onPress={() => router.push('/account')} />
+        <Button label={t('settings.signOut.action')} variant="link" isSmall onPress={() => session.signOut()} />
+      </Row>
     </Column>
   );
 }

@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { t } from 'i18next';
 import Bell from 'lucide-react-native/icons/bell';
+import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
@@ -17,13 +17,12 @@ import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Logo } from '../../ui/Logo.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { Section } from '../../ui/Section.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
+import { AccountSections } from '../account/AccountSections.tsx';
 import { useAlliance, useSession } from '../shell/contexts.ts';
 
 export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
-  const { state } = useSession();
   const { ownMember, profile } = useAlliance();
   return (
     <Screen header={<StackHeader title={t('settings.title')} />}>
@@ -39,6 +38,7 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           leading={<IconTile icon={Users} />}
           onPress={() => router.push('/alliance-settings')}
         />
+        <ListRow title={t('pro.title')} leading={<IconTile icon={Crown} />} onPress={() => router.push('/pro')} />
       </RowGroup>
       <RowGroup>
         <ListRow
@@ -48,18 +48,10 @@ export const SettingsScreen = observer(function SettingsScreen(): ReactElement {
           onPress={() => router.push('/settings/alerts')}
         />
       </RowGroup>
-      <Section title={t('settings.account')}>
-        <RowGroup>
-          {state.status === 'active' && (
-            <ListRow
-              title={state.account.email}
-              subtitle={t('settings.emailHint')}
-              leading={<IconTile icon={Mail} color="textSecondary" />}
-            />
-          )}
-          <SignOutRow />
-        </RowGroup>
-      </Section>
+      <AccountSections />
+      <RowGroup>
+        <SignOutRow />
+      </RowGroup>
       <About />
     </Screen>
   );

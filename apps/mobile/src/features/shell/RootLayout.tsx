@@ -69,6 +69,9 @@ export const RootLayout = observer(function RootLayout(): ReactElement | null {
                   <Stack.Protected guard={status === 'pending'}>
                     <Stack.Screen name="pending" />
                   </Stack.Protected>
+                  <Stack.Protected guard={status !== 'signedOut'}>
+                    <Stack.Screen name="(account)" />
+                  </Stack.Protected>
                 </Stack>
               </DialogHost>
             </NotificationProvider>

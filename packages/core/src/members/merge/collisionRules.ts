@@ -5,6 +5,7 @@ import { donations, vsRecords } from '../../contributions/tables.ts';
 import { goals } from '../../goals/tables.ts';
 import { kudosCounts } from '../../kudos/tables.ts';
 import { mutedCategories } from '../../notifications/tables.ts';
+import { formerLinks } from '../../personalData/tables.ts';
 import { planAssignments } from '../../plans/tables.ts';
 import type { StoredRecord, Table } from '../../records/table.ts';
 import { scores } from '../../scores/tables.ts';
@@ -56,6 +57,7 @@ const ATTENDANCE_PRIORITIES: Record<AttendanceStatus, number> = { played: 2, exc
 const PRIVATE_TABLES: readonly Table[] = [
   announcementReads,
   busterDayMarks,
+  formerLinks,
   goals,
   mutedCategories,
   phaseAlerts,
