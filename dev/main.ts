@@ -15,6 +15,7 @@ await requirePostgres();
 await createDatabaseIfMissing();
 
 const fakes = createFakeServices();
+fakes.discordSender.onPost = (content) => console.log(`\nDiscord post:\n${content}\n`);
 fakes.mailer.onMail = ({ to, text }) => console.log(`\nMail to ${to}: ${text}\n`);
 fakes.pushSender.onMessage = ({ title, body }) => console.log(`\nPush: ${title}. ${body}\n`);
 const { app, context } = await createServer({

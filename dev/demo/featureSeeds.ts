@@ -2,6 +2,8 @@ import type { DemoContext } from './demoContext.ts';
 import { seedAnnouncements } from './seedAnnouncements.ts';
 import { seedAttendance } from './seedAttendance.ts';
 import { seedContributions } from './seedContributions.ts';
+import { seedActivity } from './seedActivity.ts';
+import { seedDiscord } from './seedDiscord.ts';
 import { seedExercises } from './seedExercises.ts';
 import { seedFallingActivity } from './seedFallingActivity.ts';
 import { seedGoals } from './seedGoals.ts';
@@ -27,9 +29,12 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedFallingActivity,
   seedTrain,
   seedKudos,
+  seedDiscord,
   seedGoals,
   seedAnnouncements,
   // After the others, which treat every member as active.
   seedMemberHistory,
   seedHive,
+  // Last, since it describes the records of the others.
+  seedActivity,
 ];

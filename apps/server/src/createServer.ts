@@ -10,6 +10,8 @@ import { registerAuthRoutes } from './auth/authRoutes.ts';
 import { registerSecurityRoutes } from './auth/securityRoutes.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
+import { registerDiscordJobs } from './discord/discordJobs.ts';
+import { registerDiscordRoutes } from './discord/discordRoutes.ts';
 import { registerConnectionDraining } from './http/connectionDraining.ts';
 import { registerErrorHandlers } from './http/errorHandlers.ts';
 import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
@@ -94,6 +96,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerAllianceRoutes(app, context);
   registerMemberRoutes(app, context);
   registerSyncRoutes(app, context);
+  registerDiscordRoutes(app, context);
   registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);
   registerScanRoutes(app, context, options.scanSettings);
@@ -101,6 +104,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   await registerAutomaticMatchJob(context);
   await registerCleanUpJob(context);
   await registerPushJobs(context);
+  await registerDiscordJobs(context);
   await registerKudosReleaseJob(context);
 
   return { app, context, routes };

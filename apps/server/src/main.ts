@@ -1,6 +1,7 @@
 import { systemClock } from '@alliance/core/time/timestamp';
 import { readConfig } from './config.ts';
 import { createServer } from './createServer.ts';
+import { createHttpDiscordSender, DISCORD_API_URL } from './discord/httpDiscordSender.ts';
 import { createSmtpMailer } from './mail/smtpMailer.ts';
 import { createExpoPushSender } from './notifications/expoPushSender.ts';
 import { createOcrScanReader } from './scans/reader/ocrScanReader.ts';
@@ -14,6 +15,7 @@ const { app } = await createServer({
   services: {
     clock: systemClock,
     scanReader: createOcrScanReader({ concurrency: config.SCAN_CONCURRENCY }),
+    discordSender: createHttpDiscordSender({ apiUrl: DISCORD_API_URL }),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender: createExpoPushSender({ accessToken: config.EXPO_ACCESS_TOKEN }),
   },

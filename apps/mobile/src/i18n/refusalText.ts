@@ -57,6 +57,11 @@ export const refusalText = {
   noShowNeedsStarter: '{{name}} wasn’t a starter, so can’t be a no-show.',
   timeOffOverlaps: 'These dates overlap time off that is already entered.',
 
+  // Discord
+  discordPostRejected: 'Discord refused the message. Use a webhook of a text channel, not of a forum.',
+  discordUnreachable: 'Discord isn’t answering. Try again in a few minutes.',
+  discordWebhookUnknown: 'Discord doesn’t know this webhook. Copy its address again, or create a new one.',
+
   // Kudos and train
   alreadyVoted: 'You’ve already voted for this day’s VIP.',
   kudosLimit: 'You’ve sent your {{limit}} kudos for this week. You get more on Monday.',

@@ -1,8 +1,10 @@
 import { accountText } from '../features/account/text.ts';
+import { activityText } from '../features/activity/text.ts';
 import { allianceText } from '../features/alliance/text.ts';
 import { announcementsText } from '../features/announcements/text.ts';
 import { authText } from '../features/auth/text.ts';
 import { briefingsText } from '../features/briefings/text.ts';
+import { discordText } from '../features/discord/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { exercisesText } from '../features/exercises/text.ts';
 import { goalText } from '../features/goal/text.ts';
@@ -37,12 +39,14 @@ import { validationText } from './validationText.ts';
 
 export const translation = {
   account: accountText,
+  activity: activityText,
   alliance: allianceText,
   announcements: announcementsText,
   auth: authText,
   briefings: briefingsText,
   commands: commandText,
   common: commonText,
+  discord: discordText,
   events: eventsText,
   exercises: exercisesText,
   exports: exportsText,

@@ -30,4 +30,5 @@ export const validationText = {
   scanMemberRequired: 'Choose who this is.',
   scanNameTaken: 'A member has this name. Choose them under Member.',
   scanValueRequired: 'Enter the number from the screenshot.',
+  webhookUrlFormat: 'Paste an address that starts with https://discord.com/api/webhooks/.',
 } as const;

@@ -1,10 +1,12 @@
 import type { CodePurpose } from '@alliance/core/accounts/schemas';
 import type { AllianceProfile, JoinRequest } from '@alliance/core/alliance/tables';
 import type { MatchTemplate } from '@alliance/core/matchTemplates/tables';
+import type { DiscordSettings } from '@alliance/core/discord/tables';
 import type { Member } from '@alliance/core/members/tables';
 import type { RefusalData } from '@alliance/core/records/refusal';
 import type { StormMatch } from '@alliance/core/storms/tables';
 import type { EncodedChanges } from '@alliance/core/sync/protocol';
+import type { TrainDay } from '@alliance/core/train/tables';
 import type { ColumnType, Generated } from 'kysely';
 import type { ScanBatchRow } from '../scans/scanBatchRow.ts';
 
@@ -47,6 +49,7 @@ export interface DatabaseSchema {
   accountLinks: RecordRow<{ userId: string; joinRequestId: string | null; memberId: string | null }>;
   allianceProfiles: RecordRow<AllianceProfile>;
   formerLinks: RecordRow<{ userId: string; memberId: string }>;
+  discordSettings: RecordRow<DiscordSettings>;
   inviteCodes: RecordRow<{ code: string }>;
   joinRequests: RecordRow<JoinRequest>;
   matchTemplates: RecordRow<MatchTemplate>;
@@ -54,11 +57,6 @@ export interface DatabaseSchema {
   pendingKudos: RecordRow<{ week: string; isDelivered: boolean }>;
   signupReminders: RecordRow<{ matchId: string; signupClosesAt: string }>;
   stormMatches: RecordRow<StormMatch>;
-  trainDays: RecordRow<{
-    date: string;
-    departsAt: string;
-    assignedVipId: string | null;
-    topCandidateId: string | null;
-  }>;
+  trainDays: RecordRow<TrainDay>;
   vipNotices: RecordRow<{ date: string; memberId: string }>;
 }

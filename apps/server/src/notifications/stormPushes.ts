@@ -6,7 +6,7 @@ import { rosterSlots, signups, stormMatches, type RosterRole, type StormMatch } 
 import { getGameDay } from '@alliance/core/time/gameTime';
 import { findMemberName, formatServerTime, listOfficerIds, type Push, type PushContext } from './push.ts';
 
-const STORM_NAMES = { desert: 'Desert Storm', canyon: 'Canyon Storm' };
+export const STORM_NAMES = { desert: 'Desert Storm', canyon: 'Canyon Storm' };
 const ROLE_TITLES = { starter: 'You’re a starter', sub: 'You’re a substitute' };
 
 export async function createStormPushes(context: PushContext, event: StormEvent): Promise<Push[]> {

@@ -1,3 +1,4 @@
+import { getCommandSource } from '@alliance/core/activity/createActivityEntries';
 import type { CommandContext } from '@alliance/core/records/command';
 import { Refusal, type RefusalData } from '@alliance/core/records/refusal';
 import { findCommand } from '@alliance/core/registry/commands';
@@ -46,7 +47,12 @@ async function executeOnce(
 
     const write = new AllianceWrite(server, transaction, caller.allianceId);
     const refusal = await run({ ...write.context, actor: { memberId, rank } });
-    if (!refusal) await (findCommand(name)?.isAnonymous ? write.saveUnlogged() : write.save({ clientId, sequence }));
+    if (!refusal && findCommand(name)?.isAnonymous) {
+      await write.saveUnlogged();
+    } else if (!refusal) {
+      await write.putActivityEntries(memberId, getCommandSource(name));
+      await write.save({ clientId, sequence });
+    }
 
     const outcome = { lastSequence: sequence, lastRefusal: refusal && JSON.stringify(refusal) };
     await transaction

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { createActivityEntries } from '@alliance/core/activity/createActivityEntries';
+import { activityEntries, type ActivitySource } from '@alliance/core/activity/tables';
+import { WriteDiff } from '@alliance/core/activity/WriteDiff';
 import { BufferedStore } from '@alliance/core/records/BufferedStore';
 import type { CommandContext, WriteContext } from '@alliance/core/records/command';
 import { Refusal } from '@alliance/core/records/refusal';
@@ -47,6 +51,13 @@ export class AllianceWrite {
     };
   }
 
+  /** Adds the activity log entries for the changes that the member `actorId` has made in this write. */
+  async putActivityEntries(actorId: string, source: ActivitySource): Promise<void> {
+    const diff = new WriteDiff(new PostgresRecordSource(this.transaction, this.allianceId), this.records.changeSet);
+    const origin = { actorId, source, occurredAt: this.context.currentTime };
+    for (const entry of await createActivityEntries(diff, origin, randomUUID)) this.records.put(activityEntries, entry);
+  }
+
   /** Writes the records, the log entry and the jobs. `origin` identifies the command that caused them. */
   async save(origin?: { clientId: string; sequence: number }): Promise<void> {
     const { transaction, allianceId } = this;
@@ -74,28 +85,40 @@ export class AllianceWrite {
   }
 }
 
+function runLockedWrite<TResult>(
+  server: ServerContext,
+  allianceId: string,
+  write: (allianceWrite: AllianceWrite, transaction: Database) => Promise<TResult>,
+): Promise<TResult> {
+  return server.database.transaction().execute(async (transaction) => {
+    await lockAlliance(transaction, allianceId);
+    const allianceWrite = new AllianceWrite(server, transaction, allianceId);
+    const result = await write(allianceWrite, transaction);
+    await allianceWrite.save();
+    return result;
+  });
+}
+
 /** Runs `write` in a locked transaction, for a change that no member makes. */
 export function writeAlliance<TResult>(
   server: WriteServices,
   allianceId: string,
   write: (context: WriteContext, transaction: Database) => Promise<TResult>,
 ): Promise<TResult> {
-  return server.database.transaction().execute(async (transaction) => {
-    await lockAlliance(transaction, allianceId);
-    const allianceWrite = new AllianceWrite(server, transaction, allianceId);
-    const result = await write(allianceWrite.context, transaction);
-    await allianceWrite.save();
-    return result;
-  });
+  return runLockedWrite(server, allianceId, ({ context }, transaction) => write(context, transaction));
 }
 
-/** Runs `write` for a route, with the caller's rank as it stands under the lock. */
+/** Runs `write` for a route, with the caller's rank as it stands under the lock. The activity log shows `source`. */
 export function writeAllianceAsMember<TResult>(
   server: WriteServices,
   caller: Caller,
   write: (context: CommandContext, transaction: Database) => Promise<TResult>,
+  source: ActivitySource = 'manual',
 ): Promise<TResult> {
-  return writeAlliance(server, caller.allianceId, async (context, transaction) =>
-    write({ ...context, actor: await getActor(transaction, caller) }, transaction),
-  );
+  return runLockedWrite(server, caller.allianceId, async (allianceWrite, transaction) => {
+    const actor = await getActor(transaction, caller);
+    const result = await write({ ...allianceWrite.context, actor }, transaction);
+    await allianceWrite.putActivityEntries(actor.memberId, source);
+    return result;
+  });
 }

@@ -31,6 +31,11 @@ export class ChangeSet {
     return [...this.changesByTable.keys()];
   }
 
+  /** Returns at least the key fields of each changed record of `table`. */
+  listKeys(table: Table): StoredRecord[] {
+    return [...(this.changesByTable.get(table)?.values() ?? [])].map((change) => change.fields);
+  }
+
   hasChange(table: Table, key: StoredRecord): boolean {
     return this.changesByTable.get(table)?.has(getRecordKey(table, key)) ?? false;
   }

@@ -3,6 +3,7 @@ import * as profileCommands from '../alliance/profileCommands.ts';
 import * as announcementCommands from '../announcements/announcementCommands.ts';
 import * as attendanceCommands from '../attendance/attendanceCommands.ts';
 import * as contributionCommands from '../contributions/contributionCommands.ts';
+import * as discordCommands from '../discord/discordCommands.ts';
 import * as exerciseCommands from '../exercises/exerciseCommands.ts';
 import * as goalCommands from '../goals/goalCommands.ts';
 import * as hiveCommands from '../hive/hiveCommands.ts';
@@ -35,6 +36,7 @@ export const COMMANDS = [
   ...Object.values(announcementCommands),
   ...Object.values(attendanceCommands),
   ...Object.values(contributionCommands),
+  ...Object.values(discordCommands),
   ...Object.values(exerciseCommands),
   ...Object.values(goalCommands),
   ...Object.values(hiveCommands),

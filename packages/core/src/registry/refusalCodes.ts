@@ -55,6 +55,11 @@ export const REFUSAL_CODES = [
   'noShowNeedsStarter',
   'timeOffOverlaps',
 
+  // Discord
+  'discordPostRejected',
+  'discordUnreachable',
+  'discordWebhookUnknown',
+
   // Kudos and train
   'alreadyVoted',
   'kudosLimit',

@@ -1,7 +1,9 @@
+import { activityEntries } from '../activity/tables.ts';
 import { accountLinks, allianceProfiles, inviteCodes, joinRequests } from '../alliance/tables.ts';
 import { announcementReads, announcements } from '../announcements/tables.ts';
 import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, minimums, vsRecords } from '../contributions/tables.ts';
+import { discordSettings, discordWebhooks } from '../discord/tables.ts';
 import { exercises } from '../exercises/tables.ts';
 import { goals } from '../goals/tables.ts';
 import { hiveImages, hivePins } from '../hive/tables.ts';
@@ -25,12 +27,15 @@ import { trainDays, trainSettings, trainTallies, trainVotes, vipNotices } from '
 /** Every table that commands write. */
 export const TABLES: readonly Table[] = [
   accountLinks,
+  activityEntries,
   allianceProfiles,
   announcementReads,
   announcements,
   attendanceMarks,
   battlePlans,
   busterDayMarks,
+  discordSettings,
+  discordWebhooks,
   donations,
   exercises,
   formerLinks,

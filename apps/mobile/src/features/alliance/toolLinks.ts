@@ -8,6 +8,8 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Heart from 'lucide-react-native/icons/heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Share from 'lucide-react-native/icons/share';
 import Shield from 'lucide-react-native/icons/shield';
 import Target from 'lucide-react-native/icons/target';
@@ -47,6 +49,8 @@ export const OFFICER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('scans.title'), icon: ScanText, color: 'accent', href: '/scan' },
   { getLabel: () => t('imports.title'), icon: ClipboardPaste, color: 'shield', href: '/import' },
   { getLabel: () => t('exports.title'), icon: Share, color: 'canyon', href: '/export' },
+  { getLabel: () => t('activity.title'), icon: ScrollText, color: 'desert', href: '/activity' },
+  { getLabel: () => t('discord.title'), icon: MessagesSquare, color: 'canyon', href: '/discord' },
 ];
 
 export interface AddMemberLink extends ToolLink {

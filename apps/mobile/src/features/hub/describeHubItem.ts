@@ -8,6 +8,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Zap from 'lucide-react-native/icons/zap';
 import { formatLocalDayAndTime, formatLocalTime } from '../../i18n/formatTime.ts';
 import { describeAnnouncementItem } from '../announcements/announcementRow.ts';
+import { describeDiscordItem } from '../discord/describeDiscordItem.ts';
 import type { HubRow, HubRowContext } from './hubRow.ts';
 import { describeStormItem } from './stormRows.ts';
 import { describeTrainItem } from './trainRows.ts';
@@ -19,6 +20,8 @@ export function describeHubItem(item: HubItem, context: HubRowContext): HubRow {
       return describeMemberItem(item);
     case 'unreadAnnouncements':
       return describeAnnouncementItem(item);
+    case 'brokenWebhook':
+      return describeDiscordItem();
     case 'busterDay':
     case 'droppingShield':
       return describeShieldItem(item, context);

@@ -1,0 +1,1 @@
+export type DiscordEvent = { type: 'trainPostDue'; date: string } | { type: 'recapPostDue'; week: string };
