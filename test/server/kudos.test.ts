@@ -1,4 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
+import { activityEntries } from '@alliance/core/activity/tables';
 import { sendKudos } from '@alliance/core/kudos/kudosCommands';
 import { kudosCounts, kudosSenders, receivedKudos } from '@alliance/core/kudos/tables';
 import { setGoal } from '@alliance/core/goals/goalCommands';
@@ -104,8 +105,11 @@ describe('anonymity', () => {
     const snapshots = await Promise.all(observers.map((observer) => observer.pull()));
     const observedText = JSON.stringify({
       deltas: await Promise.all(observers.map((observer, index) => observer.pull(cursors[index]))),
-      // The member list holds every member, whether or not they sent kudos.
-      snapshots: snapshots.map((snapshot) => ({ ...snapshot, changes: { ...snapshot.changes, members: undefined } })),
+      // The member list and the activity entries of joining name every member, whether or not they sent kudos.
+      snapshots: snapshots.map((snapshot) => ({
+        ...snapshot,
+        changes: { ...snapshot.changes, members: undefined, activityEntries: undefined },
+      })),
       accounts: await Promise.all(observers.map((observer) => observer.getAccount())),
       socketMessages: [leaderSocket.messages, bystanderSocket.messages],
       logLines: server.logLines.slice(firstLogIndex),
@@ -120,6 +124,16 @@ describe('anonymity', () => {
     const identifiers = [sender.id, sender.memberId, sender.clientId, sender.token, 'Sender', getExpectedHash()];
     expect(identifiers.filter((identifier) => observedText.includes(identifier))).toEqual([]);
     expect(sendingLogLines).toEqual([]);
+  });
+
+  test('sending and releasing add no activity entry', async () => {
+    const records = server.getRecords(sender.allianceId);
+    const initialEntries = await records.list(activityEntries);
+
+    await sender.execute(sendKudos, createInput());
+    await releaseDueKudos(server.context);
+
+    expect(await records.list(activityEntries)).toEqual(initialEntries);
   });
 
   test('sending changes nothing that another phone can see, not even the version', async () => {

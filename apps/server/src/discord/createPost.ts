@@ -1,4 +1,5 @@
 import type { AllianceProfile } from '@alliance/core/alliance/tables';
+import { announcements } from '@alliance/core/announcements/tables';
 import type { DiscordTopic } from '@alliance/core/discord/tables';
 import type { AllianceEvent } from '@alliance/core/registry/events';
 import type { CalendarDate } from '@alliance/core/time/calendar';
@@ -16,6 +17,7 @@ export const POSTED_EVENT_TYPES = [
   'rosterPublished',
   'starterReplaced',
   'trainPostDue',
+  'announcementPosted',
   'recapPostDue',
 ] as const satisfies readonly AllianceEvent['type'][];
 
@@ -27,6 +29,7 @@ export const TOPICS_BY_EVENT_TYPE: Record<PostedEvent['type'], DiscordTopic> = {
   rosterPublished: 'rosters',
   starterReplaced: 'rosters',
   trainPostDue: 'train',
+  announcementPosted: 'announcements',
   recapPostDue: 'recap',
 };
 
@@ -52,9 +55,18 @@ function createLines(context: PostContext, event: PostedEvent): Promise<string[]
       return createStormLines(context, event);
     case 'trainPostDue':
       return createTrainLines(context, event.date);
+    case 'announcementPosted':
+      return createAnnouncementLines(context, event.announcementId);
     case 'recapPostDue':
       return createRecapLines(context, event.week);
   }
+}
+
+async function createAnnouncementLines(context: PostContext, announcementId: string): Promise<string[]> {
+  const announcement = await context.records.get(announcements, { id: announcementId });
+  if (!announcement) return [];
+  const authorName = await formatMemberName(context, announcement.authorId);
+  return [`**Announcement from ${authorName}**`, ...escapeMarkdown(announcement.text).split('\n')];
 }
 
 async function createTrainLines(context: PostContext, date: CalendarDate): Promise<string[]> {

@@ -83,7 +83,7 @@ export function saveBatches(server: ServerContext, caller: Caller, input: SaveRe
       .where('allianceId', '=', caller.allianceId)
       .where('id', 'in', batchIds)
       .execute();
-  });
+  }, 'scan');
 }
 
 export async function deleteExpiredScans(database: Database, currentTime: Timestamp): Promise<void> {

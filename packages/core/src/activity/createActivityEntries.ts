@@ -1,5 +1,4 @@
-import groupBy from 'lodash/groupBy.js';
-import uniq from 'lodash/uniq.js';
+import union from 'lodash/union.js';
 import { importRecords } from '../imports/importCommands.ts';
 import { mergeMembers } from '../members/merge/mergeCommands.ts';
 import type { Timestamp } from '../time/timestamp.ts';
@@ -30,17 +29,19 @@ export async function createActivityEntries(
   origin: WriteOrigin,
   createId: () => string,
 ): Promise<ActivityEntry[]> {
-  const activities = await listActivities(write, origin);
-  const groups = groupBy(activities, ({ action, subject, fieldChanges }) =>
-    JSON.stringify([action, subject, fieldChanges]),
-  );
-  return Object.values(groups).map((group) => ({
-    ...group[0],
-    ...origin,
-    id: createId(),
-    date: origin.occurredAt.slice(0, 10),
-    memberIds: uniq(group.flatMap(({ memberIds }) => memberIds)),
-  }));
+  const entriesByKey = new Map<string, ActivityEntry>();
+  for (const activity of await listActivities(write, origin)) {
+    // Activities that differ only in their members share an entry.
+    const key = JSON.stringify([activity.action, activity.subject, activity.fieldChanges]);
+    const entry = entriesByKey.get(key) ?? {
+      ...activity,
+      ...origin,
+      id: createId(),
+      date: origin.occurredAt.slice(0, 10),
+    };
+    entriesByKey.set(key, { ...entry, memberIds: union(entry.memberIds, activity.memberIds) });
+  }
+  return [...entriesByKey.values()];
 }
 
 async function listActivities(write: WriteDiff, { actorId, source }: WriteOrigin): Promise<Activity[]> {
