@@ -86,7 +86,7 @@ export class AllianceWrite {
 }
 
 function runLockedWrite<TResult>(
-  server: ServerContext,
+  server: WriteServices,
   allianceId: string,
   write: (allianceWrite: AllianceWrite, transaction: Database) => Promise<TResult>,
 ): Promise<TResult> {
