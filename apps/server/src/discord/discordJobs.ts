@@ -62,7 +62,7 @@ export async function emitDuePosts(context: ServerContext): Promise<void> {
     .where('conductorId', 'is not', null)
     .where('departsAt', '>', currentTime)
     .where('departsAt', '<=', addMinutes(currentTime, TRAIN_POST_LEAD_HOURS * 60))
-    .where(({ eb, or, ref }) => or([eb('lastTrainDate', 'is', null), eb('lastTrainDate', '<', ref('date'))]))
+    .where((eb) => eb('lastTrainDate', 'is', null).or('lastTrainDate', '<', eb.ref('date')))
     .execute();
   for (const { allianceId, date } of dueTrains) {
     await emitInAlliance(context, allianceId, (writeContext) => emitTrainPost(writeContext, date));

@@ -1,4 +1,6 @@
-import union from 'lodash/union.js';
+import groupBy from 'lodash/groupBy.js';
+import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
 import { importRecords } from '../imports/importCommands.ts';
 import { mergeMembers } from '../members/merge/mergeCommands.ts';
 import type { Timestamp } from '../time/timestamp.ts';
@@ -29,19 +31,20 @@ export async function createActivityEntries(
   origin: WriteOrigin,
   createId: () => string,
 ): Promise<ActivityEntry[]> {
-  const entriesByKey = new Map<string, ActivityEntry>();
-  for (const activity of await listActivities(write, origin)) {
-    // Activities that differ only in their members share an entry.
-    const key = JSON.stringify([activity.action, activity.subject, activity.fieldChanges]);
-    const entry = entriesByKey.get(key) ?? {
-      ...activity,
-      ...origin,
-      id: createId(),
-      date: origin.occurredAt.slice(0, 10),
-    };
-    entriesByKey.set(key, { ...entry, memberIds: union(entry.memberIds, activity.memberIds) });
-  }
-  return [...entriesByKey.values()];
+  const activities = await listActivities(write, origin);
+  const activitiesByKey = groupBy(activities, getGroupKey);
+  return uniqBy(activities, getGroupKey).map((activity) => ({
+    ...activity,
+    ...origin,
+    id: createId(),
+    date: origin.occurredAt.slice(0, 10),
+    memberIds: uniq(activitiesByKey[getGroupKey(activity)]?.flatMap(({ memberIds }) => memberIds)),
+  }));
+}
+
+/** Activities that differ only in their members share an entry. */
+function getGroupKey({ action, subject, fieldChanges }: Activity): string {
+  return JSON.stringify([action, subject, fieldChanges]);
 }
 
 async function listActivities(write: WriteDiff, { actorId, source }: WriteOrigin): Promise<Activity[]> {
