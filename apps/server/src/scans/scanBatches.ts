@@ -59,31 +59,36 @@ export async function countUsedScans(database: Database, allianceId: string, cur
 
 /** Saves a confirmed review and deletes its images. Repeating the request changes nothing. */
 export function saveBatches(server: ServerContext, caller: Caller, input: SaveReviewInput): Promise<void> {
-  return writeAllianceAsMember(server, caller, async (context, transaction) => {
-    await requireScanAccess(context);
-    const batchIds = [...new Set(input.batchIds)];
-    const batches = await selectBatches(transaction, caller.allianceId, context.currentTime)
-      .select(['id', 'kind', 'status', 'result'])
-      .where('id', 'in', batchIds)
-      .execute();
-    if (batches.length < batchIds.length) throw new Refusal('scanExpired');
-    if (batches.every(({ status }) => status === 'saved')) return;
+  return writeAllianceAsMember(
+    server,
+    caller,
+    async (context, transaction) => {
+      await requireScanAccess(context);
+      const batchIds = [...new Set(input.batchIds)];
+      const batches = await selectBatches(transaction, caller.allianceId, context.currentTime)
+        .select(['id', 'kind', 'status', 'result'])
+        .where('id', 'in', batchIds)
+        .execute();
+      if (batches.length < batchIds.length) throw new Refusal('scanExpired');
+      if (batches.every(({ status }) => status === 'saved')) return;
 
-    // The order of the images decides how rows merge, so it must be the phone's.
-    const results = batchIds.map((batchId) => {
-      const batch = batches.find(({ id }) => id === batchId);
-      if (batch?.status !== 'review' || batch.kind !== input.target.kind) throw new Refusal('scanNotInReview');
-      if (!batch.result) throw new Refusal('scanExpired');
-      return batch.result;
-    });
-    await saveReview(context, results, input);
-    await transaction
-      .updateTable('scanBatches')
-      .set({ status: 'saved', image: null, result: null })
-      .where('allianceId', '=', caller.allianceId)
-      .where('id', 'in', batchIds)
-      .execute();
-  }, 'scan');
+      // The order of the images decides how rows merge, so it must be the phone's.
+      const results = batchIds.map((batchId) => {
+        const batch = batches.find(({ id }) => id === batchId);
+        if (batch?.status !== 'review' || batch.kind !== input.target.kind) throw new Refusal('scanNotInReview');
+        if (!batch.result) throw new Refusal('scanExpired');
+        return batch.result;
+      });
+      await saveReview(context, results, input);
+      await transaction
+        .updateTable('scanBatches')
+        .set({ status: 'saved', image: null, result: null })
+        .where('allianceId', '=', caller.allianceId)
+        .where('id', 'in', batchIds)
+        .execute();
+    },
+    'scan',
+  );
 }
 
 export async function deleteExpiredScans(database: Database, currentTime: Timestamp): Promise<void> {
