@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { escapeMarkdown, formatReaderTime, joinLines, MAX_MESSAGE_LENGTH } from './markdown.ts';
 

@@ -7,7 +7,10 @@ import { STORM_NAMES } from '../notifications/stormPushes.ts';
 import { escapeMarkdown, formatReaderTime } from './markdown.ts';
 import { formatEventTime, formatMemberName, type PostContext } from './postContext.ts';
 
-type PostedStormEvent = Exclude<StormEvent, { type: 'starterWithdrew' }>;
+type PostedStormEvent = Extract<
+  StormEvent,
+  { type: 'signupsOpened' | 'signupReminderDue' | 'rosterPublished' | 'starterReplaced' }
+>;
 
 export async function createStormLines(context: PostContext, event: PostedStormEvent): Promise<string[]> {
   const match = await context.records.get(stormMatches, { id: event.matchId });
