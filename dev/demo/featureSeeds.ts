@@ -11,6 +11,9 @@ import { seedHive } from './seedHive.ts';
 import { seedKudos } from './seedKudos.ts';
 import { seedMemberHistory } from './seedMemberHistory.ts';
 import { seedMembers } from './seedMembers.ts';
+import { seedPacts } from './seedPacts.ts';
+import { seedScheduledEvents } from './seedScheduledEvents.ts';
+import { seedSeason } from './seedSeason.ts';
 import { seedShields } from './seedShields.ts';
 import { seedPlans } from './seedPlans.ts';
 import { seedStorms } from './seedStorms.ts';
@@ -32,6 +35,9 @@ export const FEATURE_SEEDS: readonly ((demo: DemoContext) => Promise<void>)[] = 
   seedDiscord,
   seedGoals,
   seedAnnouncements,
+  seedPacts,
+  seedSeason,
+  seedScheduledEvents,
   // After the others, which treat every member as active.
   seedMemberHistory,
   seedHive,

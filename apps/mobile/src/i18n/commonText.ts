@@ -7,6 +7,7 @@ export const commonText = {
   copied: 'Copied',
   copy: 'Copy',
   delete: 'Delete',
+  deleteTitle: 'Delete “{{title}}”?',
   discard: 'Discard',
   discardMessage: 'What you changed here hasn’t been saved.',
   discardTitle: 'Discard your changes?',

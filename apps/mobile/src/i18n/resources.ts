@@ -17,8 +17,11 @@ import { onboardingText } from '../features/onboarding/text.ts';
 import { proText } from '../features/pro/text.ts';
 import { resultsText } from '../features/results/text.ts';
 import { scansText } from '../features/scans/text.ts';
+import { scheduledEventsText } from '../features/scheduledEvents/text.ts';
 import { scoresText } from '../features/scores/text.ts';
+import { seasonText } from '../features/season/text.ts';
 import { settingsText } from '../features/settings/text.ts';
+import { pactsText } from '../features/pacts/text.ts';
 import { plansText } from '../features/plans/text.ts';
 import { exportsText } from '../features/exports/text.ts';
 import { importsText } from '../features/imports/text.ts';
@@ -58,6 +61,7 @@ export const translation = {
   members: membersText,
   notifications: notificationsText,
   onboarding: onboardingText,
+  pacts: pactsText,
   plans: plansText,
   pro: proText,
   records: recordsText,
@@ -65,7 +69,9 @@ export const translation = {
   results: resultsText,
   roster: rosterText,
   scans: scansText,
+  scheduledEvents: scheduledEventsText,
   scores: scoresText,
+  season: seasonText,
   settings: settingsText,
   shell: shellText,
   shields: shieldsText,

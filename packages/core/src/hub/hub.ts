@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy.js';
 import { addMinutes, MINUTES_PER_DAY } from '../time/timestamp.ts';
 import { listAnnouncementItems, type AnnouncementHubItem } from './announcementItems.ts';
 import { listDiscordItems, type DiscordHubItem } from './discordItems.ts';
+import { listEventItems, type EventHubItem } from './eventItems.ts';
 import type { HubContext } from './hubItem.ts';
 import { listMemberItems, type MemberHubItem } from './memberItems.ts';
 import { listShieldItems, type ShieldHubItem } from './shieldItems.ts';
@@ -9,12 +10,13 @@ import { listStormItems, type StormHubItem } from './stormItems.ts';
 import { listTrainItems, type TrainHubItem } from './trainItems.ts';
 
 export type HubItem =
-  AnnouncementHubItem | DiscordHubItem | MemberHubItem | ShieldHubItem | StormHubItem | TrainHubItem;
+  AnnouncementHubItem | DiscordHubItem | EventHubItem | MemberHubItem | ShieldHubItem | StormHubItem | TrainHubItem;
 
 /** A feature joins the Hub with one entry here and its item type in `HubItem`. */
 const HUB_SOURCES: readonly ((context: HubContext) => readonly HubItem[])[] = [
   listAnnouncementItems,
   listDiscordItems,
+  listEventItems,
   listMemberItems,
   listShieldItems,
   listStormItems,

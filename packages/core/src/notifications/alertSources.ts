@@ -1,4 +1,6 @@
 import type { RecordView } from '../records/recordStore.ts';
+import { listStarts } from '../scheduledEvents/occurrences.ts';
+import { scheduledEvents, type ScheduledEvent } from '../scheduledEvents/tables.ts';
 import { listBusterDays, type BusterDay } from '../shields/busterDays.ts';
 import { getReminderMinutes, getShieldReminderTime, getShieldStatus } from '../shields/shield.ts';
 import { rosterSlots, stormMatches, type RosterRole, type StormMatch } from '../storms/tables.ts';
@@ -8,12 +10,15 @@ import { getPhaseAlert, hasPhaseAlert, listUpcomingPhases, type ArmsRacePhase } 
 import { listTrainDuties, type TrainDuty } from '../train/trainQueries.ts';
 
 export const MATCH_REMINDER_MINUTES = 15;
+/** Covers a week of a daily event for a member who does not open the app. */
+const ALERT_COUNT_PER_EVENT = 7;
 
 type AlertSubject =
   | { category: 'shield' }
   | { category: 'busterDay'; busterDay: BusterDay }
   | { category: 'matchReminder'; match: StormMatch; role: RosterRole }
   | { category: 'trainReminder'; duty: TrainDuty }
+  | { category: 'eventReminder'; event: ScheduledEvent }
   | { category: 'armsRace'; phase: ArmsRacePhase };
 
 export type Alert = AlertSubject & {
@@ -69,6 +74,20 @@ function listTrainAlerts(view: RecordView, memberId: string, currentTime: Timest
   }));
 }
 
+function listEventAlerts(view: RecordView, _memberId: string, currentTime: Timestamp): Alert[] {
+  return view.list(scheduledEvents).flatMap((event) => {
+    const { reminderMinutes } = event;
+    if (reminderMinutes === null) return [];
+    return listStarts(event, currentTime, ALERT_COUNT_PER_EVENT).map((startsAt): Alert => ({
+      category: 'eventReminder',
+      key: `${event.id}.${startsAt}`,
+      firesAt: addMinutes(startsAt, -reminderMinutes),
+      eventAt: startsAt,
+      event,
+    }));
+  });
+}
+
 /** The theme table repeats each week, so the next occurrence of each chosen cell stands for all later ones. */
 function listArmsRaceAlerts(view: RecordView, memberId: string, currentTime: Timestamp): Alert[] {
   const phaseAlert = getPhaseAlert(view, memberId);
@@ -90,5 +109,6 @@ export const ALERT_SOURCES: readonly AlertSource[] = [
   listBusterDayAlerts,
   listMatchAlerts,
   listTrainAlerts,
+  listEventAlerts,
   listArmsRaceAlerts,
 ];

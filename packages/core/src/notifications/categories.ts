@@ -1,5 +1,12 @@
 /** Alerts that the phone schedules itself. */
-export const LOCAL_CATEGORIES = ['shield', 'busterDay', 'armsRace', 'matchReminder', 'trainReminder'] as const;
+export const LOCAL_CATEGORIES = [
+  'shield',
+  'busterDay',
+  'armsRace',
+  'matchReminder',
+  'trainReminder',
+  'eventReminder',
+] as const;
 
 /** Messages that the server sends. */
 export const PUSH_CATEGORIES = ['signups', 'roster', 'rota', 'announcements', 'membership'] as const;

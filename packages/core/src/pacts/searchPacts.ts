@@ -24,14 +24,16 @@ export interface PactSearch {
 
 const TAG_PATTERN = /^[\p{L}\p{N}]{2,5}$/u;
 const BRACKETED_TAG_PATTERN = /\[([^\]]+)\]/;
+/** After a closing bracket, anything but `#1290` is a player's name. */
+const PLAYER_NAME_PATTERN = /\](?!\s*#\s?\d+$)/;
 /** `#1290` anywhere, or a bare number after the tag. */
 const SERVER_PATTERN = /#\s?(\d{1,5})|\s(\d{3,5})$/;
 
 /** Reads `ABC`, `abc 1290`, `#1290 [ABC]` and a pasted `[ABC]Player`, whose name may itself contain a number. */
 function parseQuery(query: string): Pick<PactSearch, 'tag' | 'server'> {
   const text = normalizeLine(query).normalize('NFKC');
-  const hasPlayerName = /\]\s*[^\s#\d]/.test(text);
-  const serverMatch = SERVER_PATTERN.exec(hasPlayerName ? text.slice(0, text.indexOf(']')) : text);
+  const [textBeforeName = ''] = text.split(PLAYER_NAME_PATTERN);
+  const serverMatch = SERVER_PATTERN.exec(textBeforeName);
   const tag = BRACKETED_TAG_PATTERN.exec(text)?.[1] ?? text.replace(SERVER_PATTERN, '').replace(/[[\]#]/g, '');
   return { tag: tag.trim(), server: serverMatch ? Number(serverMatch[1] ?? serverMatch[2]) : null };
 }

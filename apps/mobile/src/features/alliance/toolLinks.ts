@@ -4,7 +4,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Handshake from 'lucide-react-native/icons/handshake';
 import Heart from 'lucide-react-native/icons/heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScanText from 'lucide-react-native/icons/scan-text';
@@ -32,6 +34,8 @@ export interface ToolLink {
 export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('announcements.link'), icon: Megaphone, color: 'accent', href: '/announcements' },
   { getLabel: () => t('train.title'), icon: TrainFront, color: 'train', href: '/train' },
+  { getLabel: () => t('pacts.title'), icon: Handshake, color: 'train', href: '/pacts' },
+  { getLabel: () => t('season.title'), icon: Flag, color: 'canyon', href: '/season' },
   { getLabel: () => t('kudos.title'), icon: Heart, color: 'kudos', href: '/kudos' },
   { getLabel: () => t('goal.title'), icon: Target, color: 'accent', href: '/goal' },
   { getLabel: () => t('records.titles.power'), icon: Zap, color: 'accent', href: '/records/power' },

@@ -16,11 +16,16 @@ import { ScreenFrame } from '../../ui/Screen.tsx';
 import { SectionedList } from '../../ui/SectionedList.tsx';
 import { listExerciseItems, listExerciseMenuItems } from '../exercises/exerciseEventItems.tsx';
 import { NoExercises } from '../exercises/NoExercises.tsx';
+import { createScheduleMenuItem, listScheduledEventItems } from '../scheduledEvents/scheduledEventItems.tsx';
 import { useAlliance } from '../shell/contexts.ts';
 import { createEventSections, type EventCategory, type EventItem } from './eventItems.ts';
 import { listMatchItems } from './matchEventItems.tsx';
 
-const EVENT_SOURCES: readonly ((alliance: AllianceStore) => EventItem[])[] = [listMatchItems, listExerciseItems];
+const EVENT_SOURCES: readonly ((alliance: AllianceStore) => EventItem[])[] = [
+  listMatchItems,
+  listExerciseItems,
+  listScheduledEventItems,
+];
 
 function listMatchMenuItems({ profile }: AllianceStore): MenuItem[] {
   const stormItems = listEnabledStorms(profile).map((type) => ({
@@ -48,7 +53,10 @@ export const EventsScreen = observer(function EventsScreen(): ReactElement {
     ({ category }) => filter === 'all' || category === filter,
   );
   const openAddMenu = (): void =>
-    showMenu({ title: t('events.add'), items: [...listMatchMenuItems(alliance), ...listExerciseMenuItems()] });
+    showMenu({
+      title: t('events.add'),
+      items: [...listMatchMenuItems(alliance), createScheduleMenuItem(), ...listExerciseMenuItems()],
+    });
 
   const header = (
     <>

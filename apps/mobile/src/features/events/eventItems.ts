@@ -13,7 +13,8 @@ export type EventCategory = 'desert' | 'canyon' | 'exercise';
 /** One entry of the Events tab. Each feature with events supplies a function that lists its items. */
 export interface EventItem {
   readonly key: string;
-  readonly category: EventCategory;
+  /** Null for an event that only the unfiltered list shows. */
+  readonly category: EventCategory | null;
   readonly startsAt: Timestamp;
   /** A past event is a row under "Results". Any other has a card of its own. */
   readonly isPast: boolean;

@@ -7,12 +7,14 @@ import {
 import { findPreviousExercise } from '@alliance/core/exercises/exerciseQueries';
 import { exercises, type Exercise } from '@alliance/core/exercises/tables';
 import type { ExerciseKind } from '@alliance/core/game/exercises';
+import { DateSchema } from '@alliance/core/time/calendar';
 import { getGameDay } from '@alliance/core/time/gameTime';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import isEmpty from 'lodash/isEmpty.js';
 import pick from 'lodash/pick.js';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
+import * as v from 'valibot';
 import { getValidationMessage } from '../../i18n/messages.ts';
 import { useServices } from '../../services.ts';
 import { useScoreDraft, type ScoreDraft } from '../scores/useScoreDraft.ts';
@@ -37,11 +39,14 @@ export function useExerciseForm(kind: ExerciseKind, exercise: Exercise | undefin
   const [exerciseId] = useState(() => exercise?.id ?? alliance.createId());
   const draftId = exercise?.id ?? `new-${kind}`;
   const gameDay = getGameDay(alliance.clock.observeMinute(), alliance.profile.resetTime);
+  // A scheduled Exercise links here with its game day.
+  const { date: linkedDate } = useLocalSearchParams();
+  const defaultDate = v.is(DateSchema, linkedDate) ? linkedDate : gameDay;
   const initialTier = (exercise ?? findPreviousExercise(view, kind, gameDay))?.tier;
   const { form, editedFields, keepFields, clearDraft } = useDraftForm(
     `exercise:${draftId}`,
     createExerciseFormSchema({ id: exerciseId, kind, gameDay, storedExercises: view.listBy(exercises, 'kind', kind) }),
-    { date: exercise?.date ?? gameDay, tier: initialTier?.toString() ?? '', notes: exercise?.notes ?? '' },
+    { date: exercise?.date ?? defaultDate, tier: initialTier?.toString() ?? '', notes: exercise?.notes ?? '' },
   );
   const scoreDraft = useScoreDraft(draftId);
 

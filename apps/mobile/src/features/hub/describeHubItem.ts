@@ -9,6 +9,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { formatLocalDayAndTime, formatLocalTime } from '../../i18n/formatTime.ts';
 import { describeAnnouncementItem } from '../announcements/announcementRow.ts';
 import { describeDiscordItem } from '../discord/describeDiscordItem.ts';
+import { describeEventHubItem } from '../scheduledEvents/describeEventHubItem.ts';
 import type { HubRow, HubRowContext } from './hubRow.ts';
 import { describeStormItem } from './stormRows.ts';
 import { describeTrainItem } from './trainRows.ts';
@@ -34,6 +35,9 @@ export function describeHubItem(item: HubItem, context: HubRowContext): HubRow {
     case 'unrecordedResult':
     case 'withdrawnStarter':
       return describeStormItem(item, context);
+    case 'scheduledEvent':
+    case 'unrecordedExercise':
+      return describeEventHubItem(item, context);
     case 'missingConductor':
     case 'trainDuty':
     case 'vipVote':

@@ -5,6 +5,7 @@ import { setNotificationCategory } from '@alliance/core/notifications/notificati
 import { t } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -32,6 +33,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, { icon: LucideIcon; color: Co
   armsRace: { icon: Timer, color: 'accent' },
   matchReminder: { icon: Swords, color: 'desert' },
   trainReminder: { icon: TrainFront, color: 'train' },
+  eventReminder: { icon: CalendarClock, color: 'success' },
   signups: { icon: CalendarCheck, color: 'canyon' },
   roster: { icon: ClipboardList, color: 'desert' },
   rota: { icon: CalendarDays, color: 'train' },

@@ -2,6 +2,7 @@ import type { Alert } from '@alliance/core/notifications/alertSources';
 import { getMillisecondsBetween, MILLISECONDS_PER_MINUTE } from '@alliance/core/time/timestamp';
 import { t } from 'i18next';
 import { formatLocalTime } from '../../i18n/formatTime.ts';
+import { getEventTitle } from '../scheduledEvents/eventTitle.ts';
 import { getShortMatchTitle } from '../storms/matchTitles.ts';
 import type { DeviceAlert } from './deviceNotifications.ts';
 
@@ -41,6 +42,12 @@ export function describeAlert(alert: Alert): Pick<DeviceAlert, 'title' | 'body' 
         title: t('notifications.alerts.train.title', { timing }),
         body: t(`notifications.alerts.train.${alert.duty.role}`, { time }),
         path: `/train?date=${alert.duty.date}`,
+      };
+    case 'eventReminder':
+      return {
+        title: t('scheduledEvents.alert.title', { title: getEventTitle(alert.event), timing }),
+        body: t('scheduledEvents.alert.body', { time }),
+        path: `/schedule/${alert.event.id}`,
       };
     case 'armsRace': {
       // It names no local time, because it repeats across clock changes.

@@ -17,6 +17,7 @@ export const notificationsText = {
     armsRace: { title: 'Arms Race', detail: 'The phases and themes you chose' },
     matchReminder: { title: 'My matches', detail: '{{minutes}} minutes before you play' },
     trainReminder: { title: 'My train', detail: 'Before you ride as conductor or VIP' },
+    eventReminder: { title: 'Other events', detail: 'Before Exercises and other events' },
     signups: { title: 'Sign-ups', detail: 'Opening and last call' },
     roster: { title: 'Rosters', detail: 'Your role and drop-outs' },
     rota: { title: 'Train rota', detail: 'When you’re assigned or replaced' },
