@@ -53,10 +53,10 @@ describe('searchPacts', () => {
     expect(searchPacts([...storedPacts, renewedPact], OWN_ALLIANCE, 'ASH').decidingPact).toBe(renewedPact);
   });
 
-  test('protects the tag of an active pact in any letter case and before any player name', () => {
+  test('protects the tag of an active pact in any letter case and before any player name', async () => {
     const tagArbitrary = fc.stringMatching(/^[A-Za-z0-9]{2,5}$/);
     const nameArbitrary = fc.stringMatching(/^[A-Za-z0-9 ]{0,20}$/);
-    fc.assert(
+    await fc.assert(
       fc.property(tagArbitrary, nameArbitrary, (tag, name) => {
         const { verdict } = searchPacts([createPactRecord({ tag })], OWN_ALLIANCE, `[${tag.toUpperCase()}]${name}`);
         expect(verdict).toBe('protected');

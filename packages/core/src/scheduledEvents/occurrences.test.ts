@@ -21,8 +21,8 @@ test('a single event has no next start once it is over', () => {
   expect(findNextStart({ ...WEEKLY, intervalDays: null }, '2027-01-12T20:30:00.000Z')).toBeUndefined();
 });
 
-test('the starts equal those found by stepping from the first', () => {
-  fc.assert(
+test('the starts equal those found by stepping from the first', async () => {
+  await fc.assert(
     fc.property(timestampArbitrary, intervalArbitrary, timestampArbitrary, (startsAt, intervalDays, after) => {
       const expectedStarts: string[] = [];
       for (let start = startsAt; expectedStarts.length < 3; start = addMinutes(start, intervalDays * MINUTES_PER_DAY)) {
@@ -34,9 +34,9 @@ test('the starts equal those found by stepping from the first', () => {
   );
 });
 
-test('skipping removes exactly the skipped starts and still returns the requested count', () => {
+test('skipping removes exactly the skipped starts and still returns the requested count', async () => {
   const indexesArbitrary = fc.uniqueArray(fc.nat(9));
-  fc.assert(
+  await fc.assert(
     fc.property(timestampArbitrary, intervalArbitrary, indexesArbitrary, (after, intervalDays, skippedIndexes) => {
       const schedule = { ...WEEKLY, intervalDays };
       const starts = listScheduledStarts(schedule, after, 20);
