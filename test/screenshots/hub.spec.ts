@@ -54,3 +54,10 @@ test('the Hub of a new alliance', async ({ openPhone }) => {
   await expect(phone.getText('0 of 4 done')).toBeVisible();
   await phone.capture('hub-new-alliance');
 });
+
+test('the Hub of an officer with older results missing', async ({ openPhone, server }) => {
+  server.clock.setTime('2027-02-01T10:00:00.000Z');
+  const phone = await openPhone('leader');
+  await phone.getButton('older results are missing').scrollIntoViewIfNeeded();
+  await phone.capture('hub-overdue-results');
+});

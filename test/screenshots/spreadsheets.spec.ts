@@ -1,3 +1,6 @@
+import { members, powerSnapshots } from '@alliance/core/members/tables';
+import { addDays } from '@alliance/core/time/calendar';
+import { writeAlliance } from '@alliance/server/sync/writeAlliance';
 import { expect, test } from '../browser/fixtures.ts';
 import { pasteSheet, pickSheet } from '../browser/spreadsheets.ts';
 import { createWorkbook } from '../spreadsheets/workbooks.ts';
@@ -90,4 +93,23 @@ test('export', async ({ openPhone }) => {
   await phone.setOffline(true);
   await expect(phone.getButton('Export Members')).toBeDisabled();
   await phone.capture('export-offline');
+});
+
+test('an export that needs several files', async ({ openPhone, demo, server }) => {
+  await writeAlliance(server.context, demo.leader.allianceId, async ({ records }) => {
+    for (const { id: memberId } of await records.list(members)) {
+      for (let dayIndex = 0; dayIndex < 200; dayIndex += 1) {
+        records.put(powerSnapshots, {
+          memberId,
+          date: addDays('2025-01-01', dayIndex),
+          totalPower: 1e8,
+          heroPower: null,
+        });
+      }
+    }
+  });
+  const phone = await openPhone('officer', '/export');
+  await phone.getButton('Export Power history').click();
+  await expect(phone.getText('This export has 2 files')).toBeVisible();
+  await phone.capture('export-parts');
 });

@@ -3,6 +3,7 @@ import { applyRename, createMember } from '../members/membership.ts';
 import { requireLeader, requireOfficer } from '../members/ranks.ts';
 import { members } from '../members/tables.ts';
 import { defineCommand, type CommandContext } from '../records/command.ts';
+import { backdateTenures } from './backdateTenures.ts';
 import { ImportInputSchema, type ImportedPlayer } from './importInput.ts';
 import { putImportedValues } from './importWrites.ts';
 
@@ -15,6 +16,7 @@ export const importRecords = defineCommand({
     requireOfficer(context.actor);
     for (const player of players) await putPlayer(context, player);
     await putImportedValues(context, players);
+    await backdateTenures(context.records, players);
   },
 });
 
