@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { postAnnouncement } from '@alliance/core/announcements/announcementCommands';
 import { setDonations } from '@alliance/core/contributions/contributionCommands';
 import { setDiscordTopic } from '@alliance/core/discord/discordCommands';
+import { rescheduleMatch } from '@alliance/core/storms/matchCommands';
 import { closeMatch, setMatchScores } from '@alliance/core/storms/resultCommands';
 import { confirmRoster, replaceStarter, setRosterRoles } from '@alliance/core/storms/rosterCommands';
 import { setTrainConductor } from '@alliance/core/train/trainCommands';
@@ -89,6 +90,25 @@ describe('a roster', () => {
 
     expect(await channel.listPosts()).toContain(
       `**Roster change: Desert Storm, team A**\n${START_LINE}\n\\_\\_Pim\\_\\_ starts instead of \\@everyone`,
+    );
+  });
+
+  test('has a later change of role posted', async () => {
+    await leader.execute(confirmRoster, { matchId });
+    await leader.execute(setRosterRoles, { matchId, moves: [{ memberId: leader.memberId, role: null }] });
+
+    expect(await channel.listPosts()).toContain(
+      `**Roster change: Desert Storm, team A**\n${START_LINE}\nKestrel is off the roster`,
+    );
+  });
+
+  test('has a new start time posted', async () => {
+    const startsAt = '2027-01-15T11:00:00.000Z';
+    await leader.execute(confirmRoster, { matchId });
+    await leader.execute(rescheduleMatch, { matchId, team: 'A', startsAt, signupClosesAt: startsAt });
+
+    expect(await channel.listPosts()).toContain(
+      '**New time: Desert Storm, team A**\nStarts <t:1800010800:F> (<t:1800010800:R>) · 09:00 server time',
     );
   });
 

@@ -4,7 +4,7 @@ import { expect, test } from '../browser/fixtures.ts';
 
 test('the activity log with its filters and an entry', async ({ openPhone, demo }) => {
   const rowan = await demo.getMember('Rowan');
-  await demo.leader.execute(renameMember, { memberId: rowan.id, name: 'Rowan the Unbreakabl' });
+  await demo.leader.execute(renameMember, { memberId: rowan.id, name: 'Rowan of the Highway' });
   await demo.leader.execute(setMemberRank, { memberId: (await demo.getMember('Pim')).id, rank: 'R3' });
   await demo.leader.execute(updateAlliance, {
     name: 'Night Wolves',
@@ -28,9 +28,9 @@ test('the activity log with its filters and an entry', async ({ openPhone, demo 
 
   await phone.getText('All').click();
   await phone.getButton('Filter by member').click();
-  await phone.getField('Search members').fill('Unbreak');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Rowan the Unbreakabl' }).click();
-  await expect(phone.getText('Changes by or about Rowan the Unbreakabl')).toBeVisible();
+  await phone.getField('Search members').fill('Highway');
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Rowan of the Highway' }).click();
+  await expect(phone.getText('Changes by or about Rowan of the Highway')).toBeVisible();
   await phone.capture('activity-member');
 
   await phone.getText('Settings').click();

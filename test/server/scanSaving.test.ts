@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { activityEntries } from '@alliance/core/activity/tables';
 import { mergeMembers } from '@alliance/core/members/merge/mergeCommands';
 import { setPower } from '@alliance/core/members/powerCommands';
 import { members, powerSnapshots } from '@alliance/core/members/tables';
@@ -44,6 +45,21 @@ test('saves a confirmed review and deletes its image', async () => {
   expect(await sendSave(createSaveBody([batchId]))).toBeNull();
   expect(await listSavedPower()).toEqual([48_300_000]);
   expect(await listBatches(server, leader)).toMatchObject([{ status: 'saved', image: null, result: null }]);
+});
+
+test('logs a saved review with the scan as its source', async () => {
+  const memberId = await addRosterEntry(leader, 'Pim');
+
+  await sendSave(createSaveBody([(await uploadName('Pim')).batchId]));
+
+  expect(await server.getRecords(leader.allianceId).list(activityEntries)).toContainEqual(
+    expect.objectContaining({
+      action: 'powerChanged',
+      source: 'scan',
+      actorId: leader.memberId,
+      memberIds: [memberId],
+    }),
+  );
 });
 
 test('refuses a review that is not confirmed', async () => {

@@ -15,6 +15,8 @@ export const POSTED_EVENT_TYPES = [
   'signupsOpened',
   'signupReminderDue',
   'rosterPublished',
+  'rosterRoleChanged',
+  'matchRescheduled',
   'starterReplaced',
   'trainPostDue',
   'announcementPosted',
@@ -27,6 +29,8 @@ export const TOPICS_BY_EVENT_TYPE: Record<PostedEvent['type'], DiscordTopic> = {
   signupsOpened: 'signups',
   signupReminderDue: 'signups',
   rosterPublished: 'rosters',
+  rosterRoleChanged: 'rosters',
+  matchRescheduled: 'rosters',
   starterReplaced: 'rosters',
   trainPostDue: 'train',
   announcementPosted: 'announcements',
@@ -51,6 +55,8 @@ function createLines(context: PostContext, event: PostedEvent): Promise<string[]
     case 'signupsOpened':
     case 'signupReminderDue':
     case 'rosterPublished':
+    case 'rosterRoleChanged':
+    case 'matchRescheduled':
     case 'starterReplaced':
       return createStormLines(context, event);
     case 'trainPostDue':

@@ -7,10 +7,9 @@ import { STORM_NAMES } from '../notifications/stormPushes.ts';
 import { escapeMarkdown, formatReaderTime } from './markdown.ts';
 import { formatEventTime, formatMemberName, type PostContext } from './postContext.ts';
 
-type PostedStormEvent = Extract<
-  StormEvent,
-  { type: 'signupsOpened' | 'signupReminderDue' | 'rosterPublished' | 'starterReplaced' }
->;
+type PostedStormEvent = Exclude<StormEvent, { type: 'starterWithdrew' }>;
+
+const ROLE_PHRASES = { starter: 'is now a starter', sub: 'is now a substitute' };
 
 export async function createStormLines(context: PostContext, event: PostedStormEvent): Promise<string[]> {
   const match = await context.records.get(stormMatches, { id: event.matchId });
@@ -22,6 +21,10 @@ export async function createStormLines(context: PostContext, event: PostedStormE
       return createSignupLines(context, match, 'Sign-ups close soon');
     case 'rosterPublished':
       return createRosterLines(context, match);
+    case 'rosterRoleChanged':
+      return createRoleChangeLines(context, match, event);
+    case 'matchRescheduled':
+      return createHeaderLines(context, match, 'New time');
     case 'starterReplaced':
       return createReplacementLines(context, match, event);
   }
@@ -54,6 +57,19 @@ async function createRosterLines(context: PostContext, match: StormMatch): Promi
     ...createHeaderLines(context, match, 'Roster'),
     ...createRoleLines('starter', 'Starters'),
     ...createRoleLines('sub', 'Substitutes'),
+  ];
+}
+
+async function createRoleChangeLines(
+  context: PostContext,
+  match: StormMatch,
+  { memberId, role }: { memberId: string; role: RosterRole | null },
+): Promise<string[]> {
+  const slot = await context.records.get(rosterSlots, { matchId: match.id, memberId });
+  if ((slot?.role ?? null) !== role) return [];
+  return [
+    ...createHeaderLines(context, match, 'Roster change'),
+    `${await formatMemberName(context, memberId)} ${role ? ROLE_PHRASES[role] : 'is off the roster'}`,
   ];
 }
 

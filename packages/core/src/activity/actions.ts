@@ -44,6 +44,8 @@ export const ACTIONS_BY_CATEGORY = {
     'inviteCodeChanged',
     'minimumChanged',
     'themesChanged',
+    'matchTemplatesChanged',
+    'seasonStartChanged',
     'discordConnected',
     'discordTopicsChanged',
     'discordRemoved',

@@ -1,3 +1,4 @@
+import { activityEntries } from '../activity/tables.ts';
 import { announcementReads, announcements } from '../announcements/tables.ts';
 import { attendanceMarks, timeOffPeriods } from '../attendance/tables.ts';
 import { donations, vsRecords } from '../contributions/tables.ts';
@@ -58,6 +59,7 @@ export const PERSONAL_DATA_RULES: readonly PersonalDataRule[] = [
   defineRule(trainVotes, 'exportAndDelete', 'memberId'),
   defineRule(memberMerges, 'exportAndDelete', 'memberId'),
 
+  defineRule(activityEntries, 'exportAndKeep', 'actorId'),
   defineRule(announcements, 'exportAndKeep', 'authorId'),
   defineRule(attendanceMarks, 'exportAndKeep', 'memberId'),
   defineRule(donations, 'exportAndKeep', 'memberId'),

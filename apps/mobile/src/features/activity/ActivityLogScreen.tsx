@@ -11,6 +11,7 @@ import X from 'lucide-react-native/icons/x';
 import groupBy from 'lodash/groupBy.js';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { formatRelativeDate, getLocalDate } from '../../i18n/formatTime.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button, IconButton } from '../../ui/Button.tsx';
@@ -19,6 +20,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { StackHeader } from '../../ui/headers.tsx';
 import { ScreenFrame } from '../../ui/Screen.tsx';
 import { SectionedList } from '../../ui/SectionedList.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { describeMember } from '../members/describeMember.ts';
 import { useHistoryWeeks } from '../members/history/useHistoryWeeks.tsx';
@@ -33,6 +35,8 @@ type Selection = Omit<ActivityFilter, 'startDate'>;
 export const ActivityLogScreen = observer(function ActivityLogScreen(): ReactElement {
   const { view, clock } = useAlliance();
   const { startDate, footer } = useHistoryWeeks();
+  // Earlier weeks load under the list, so that it keeps its scroll position.
+  const [initialStartDate] = useState(startDate);
   const [selection, setSelection] = useState<Selection>({});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [openEntry, setOpenEntry] = useState<ActivityEntry>();
@@ -46,11 +50,16 @@ export const ActivityLogScreen = observer(function ActivityLogScreen(): ReactEle
   const pickerButton = (
     <IconButton icon={UserSearch} label={t('activity.filterByMember')} onPress={() => setIsPickerOpen(true)} />
   );
+  const header = (
+    <>
+      <StackHeader title={t('activity.title')} action={pickerButton} />
+      <FilterControls selection={selection} onChange={setSelection} />
+    </>
+  );
   return (
-    <ScreenFrame header={<StackHeader title={t('activity.title')} action={pickerButton} />}>
-      <HistoryGate from={startDate} isPadded>
+    <ScreenFrame header={header}>
+      <HistoryGate from={initialStartDate} isPadded>
         <SectionedList
-          header={<FilterControls selection={selection} onChange={setSelection} />}
           sections={sections}
           getKey={(entry) => entry.id}
           renderItem={(entry) => (
@@ -59,7 +68,7 @@ export const ActivityLogScreen = observer(function ActivityLogScreen(): ReactEle
             </Touchable>
           )}
           empty={<NoEntries selection={selection} onChange={setSelection} />}
-          footer={footer}
+          footer={<HistoryGate from={startDate}>{footer}</HistoryGate>}
         />
       </HistoryGate>
       {isPickerOpen && (
@@ -86,15 +95,22 @@ const FilterControls = observer(function FilterControls({ selection, onChange }:
   const { category, memberId } = selection;
   return (
     <>
-      <ChoiceChips
-        label={t('activity.category')}
-        options={[undefined, ...ACTIVITY_CATEGORIES].map((value) => ({
-          value,
-          label: t(`activity.categories.${value ?? 'all'}`),
-        }))}
-        value={category}
-        onChange={(value) => onChange({ memberId, category: value })}
-      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.categories}
+      >
+        <ChoiceChips
+          label={t('activity.category')}
+          options={[undefined, ...ACTIVITY_CATEGORIES].map((value) => ({
+            value,
+            label: t(`activity.categories.${value ?? 'all'}`),
+          }))}
+          value={category}
+          onChange={(value) => onChange({ memberId, category: value })}
+        />
+      </ScrollView>
       {memberId !== undefined && (
         <Banner
           icon={UserSearch}
@@ -131,3 +147,8 @@ function NoEntries({ selection, onChange }: SelectionProps): ReactElement {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.screen },
+  categories: { paddingHorizontal: spacing.screen },
+});

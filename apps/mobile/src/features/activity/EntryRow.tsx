@@ -33,7 +33,7 @@ export const EntryRow = observer(function EntryRow({ entry }: { readonly entry: 
   return (
     <Row gap={spacing.card} align="flex-start" style={styles.row}>
       <IconTile {...STYLES_BY_CATEGORY[getCategory(entry.action)]} />
-      <Column gap={2} fills style={styles.content}>
+      <Column gap={2} fills>
         <Text variant="bodyStrong">{getSentence(view, entry)}</Text>
         {listDetails(view, entry).map((line) => (
           <Text key={line} variant="caption" color="textSecondary">
@@ -55,6 +55,5 @@ export const EntryRow = observer(function EntryRow({ entry }: { readonly entry: 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.screen, paddingVertical: spacing.card },
-  content: { minHeight: 36, justifyContent: 'center' },
   source: { paddingTop: spacing.tiny },
 });

@@ -59,6 +59,8 @@ export const activityText = {
     inviteCodeChanged: '{{actor}} replaced the invite code',
     minimumChanged: '{{actor}} changed a minimum',
     themesChanged: '{{actor}} corrected the Arms Race themes',
+    matchTemplatesChanged: '{{actor}} changed the automatic matches',
+    seasonStartChanged: '{{actor}} changed a season’s start date',
     discordConnected: '{{actor}} connected Discord',
     discordTopicsChanged: '{{actor}} changed what is posted to Discord',
     discordRemoved: '{{actor}} disconnected Discord',

@@ -25,7 +25,7 @@ export const discordText = {
     broken: 'Posting has stopped',
     rejected: 'Last post refused',
     unreachable: 'Discord isn’t answering',
-    lastPost: 'Last post: {{time}}',
+    lastPost: 'Last delivered: {{time}}',
   },
   problems: {
     broken: 'The webhook was deleted in Discord. Nothing is posted until the R5 adds a new one.',
@@ -41,8 +41,8 @@ export const discordText = {
     recap: 'Weekly recap',
   },
   topicDetails: {
-    signups: 'When they open, and before they close',
-    rosters: 'When confirmed, and each replacement',
+    signups: 'Opening and last call',
+    rosters: 'Line-ups and later changes',
     train: '{{leadHours}} hours before it leaves',
     announcements: 'Each new one',
     recap: 'Mondays at {{recapTime}} alliance time',
