@@ -9,8 +9,6 @@ const DonationSchema = v.object({
 });
 
 /** A missing donation means "no record". An `amount` of 0 is a recorded zero. */
-export type Donation = v.InferOutput<typeof DonationSchema>;
-
 export const donations = defineTable({
   name: 'donations',
   schema: DonationSchema,

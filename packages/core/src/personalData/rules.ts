@@ -15,7 +15,7 @@ import { scores } from '../scores/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signups, standingAvailabilities } from '../storms/tables.ts';
 import { phaseAlerts } from '../timers/tables.ts';
-import { trainDays, trainTallies, trainVotes } from '../train/tables.ts';
+import { trainDays, trainTallies, trainVotes, vipNotices } from '../train/tables.ts';
 
 /**
  * - `exportAndDelete`: the member's own data.
@@ -72,6 +72,7 @@ export const PERSONAL_DATA_RULES: readonly PersonalDataRule[] = [
   defineRule(vsRecords, 'exportAndKeep', 'memberId'),
 
   defineRule(memberNotes, 'deleteOnly', 'memberId'),
+  defineRule(vipNotices, 'deleteOnly', 'memberId'),
   // Reading a kudos before its delivery would reveal when it was sent.
   defineRule(pendingKudos, 'deleteOnly', 'memberId'),
 ];

@@ -18,8 +18,8 @@ export const goalText = {
   pastWeeks: 'Past weeks',
   reachedCount: 'Reached in {{reachedCount}} of {{count}}',
   weekOf: 'Week of {{date}}',
-  pastTarget: '{{metric}} · target {{target}}',
-  pastResult: '{{metric}} · {{value}} of {{target}}',
+  pastTarget: '{{metric}}\nTarget {{target}}',
+  pastResult: '{{metric}}\n{{value}} of {{target}}',
   pastHint:
     'It fills up from the results that officers record, and each finished week keeps the target it had. Only you see your goal.',
   empty: {
