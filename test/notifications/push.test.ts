@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { approveJoinRequest } from '@alliance/core/alliance/joinCommands';
+import { postAnnouncement } from '@alliance/core/announcements/announcementCommands';
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
 import { removeMember } from '@alliance/core/members/memberCommands';
 import { setNotificationCategory } from '@alliance/core/notifications/notificationCommands';
@@ -340,5 +341,16 @@ describe('failures', () => {
     server.clock.advanceMinutes(1);
     await checkReceipts(server.context);
     expect((await listDeviceMemberIds()).toSorted()).toEqual([leader.memberId, tove.memberId].toSorted());
+  });
+});
+
+describe('announcements', () => {
+  test('reach every member but the author and those who muted the category', async () => {
+    await tove.execute(setNotificationCategory, { category: 'announcements', isEnabled: false });
+
+    await leader.execute(postAnnouncement, { announcementId: randomUUID(), text: 'Shields up', isPinned: false });
+
+    expect(await getTitles()).toEqual({ leader: [], pim: [expect.stringMatching(/^Announcement from /)], tove: [] });
+    expect(pushSender.messages).toMatchObject([{ body: 'Shields up', path: '/announcements' }]);
   });
 });

@@ -2,6 +2,7 @@ import { joinRequests } from '@alliance/core/alliance/tables';
 import { announcements } from '@alliance/core/announcements/tables';
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
 import { exercises } from '@alliance/core/exercises/tables';
+import { hivePins } from '@alliance/core/hive/tables';
 import { savedPlans } from '@alliance/core/plans/tables';
 import { pacts } from '@alliance/core/pacts/tables';
 import type { Table } from '@alliance/core/records/table';
@@ -27,6 +28,7 @@ export async function getRouteParameters(demo: Demo): Promise<Record<string, str
       .map(({ id }) => id),
     objectiveId: await getFirstId(objectives),
     pactId: await getFirstId(pacts),
+    pinId: await getFirstId(hivePins),
     requestId: await getFirstId(joinRequests),
     targetId: await getFirstId(territoryTargets),
     timeOffId: await getFirstId(timeOffPeriods),

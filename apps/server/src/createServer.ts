@@ -12,6 +12,7 @@ import { createDatabase, createPool } from './database/database.ts';
 import { migrateDatabase } from './database/migrate.ts';
 import { registerDiscordJobs } from './discord/discordJobs.ts';
 import { registerDiscordRoutes } from './discord/discordRoutes.ts';
+import { registerHiveImageRoutes } from './hive/hiveImageRoutes.ts';
 import { registerConnectionDraining } from './http/connectionDraining.ts';
 import { registerErrorHandlers } from './http/errorHandlers.ts';
 import { registerCleanUpJob } from './jobs/cleanUpJob.ts';
@@ -97,6 +98,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerMemberRoutes(app, context);
   registerSyncRoutes(app, context);
   registerDiscordRoutes(app, context);
+  registerHiveImageRoutes(app, context);
   registerKudosRoutes(app, context);
   registerSpreadsheetRoutes(app, context);
   registerScanRoutes(app, context, options.scanSettings);

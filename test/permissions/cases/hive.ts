@@ -7,7 +7,8 @@ import {
   moveHivePin,
   swapHivePins,
 } from '@alliance/core/hive/hiveCommands';
-import { OFFICERS, type PermissionCase, type Scenario } from '../permissionCase.ts';
+import { createPlainImage, uploadHiveImage } from '../../support/hiveImages.ts';
+import { MEMBERS, OFFICERS, type PermissionCase, type Scenario } from '../permissionCase.ts';
 
 const details = { memberId: null, label: 'Rally point', coordinates: null };
 
@@ -48,5 +49,28 @@ export default [
       guardPinId: randomUUID(),
       placements: [{ memberId: otherMemberId, pinId: randomUUID() }],
     }),
+  },
+  {
+    route: 'PUT /alliances/:allianceId/hive-image',
+    allowedRoles: OFFICERS,
+    prepare: async ({ allianceId }) => ({
+      path: `/alliances/${allianceId}/hive-image`,
+      body: { imageBase64: (await createPlainImage().png().toBuffer()).toString('base64') },
+    }),
+  },
+  {
+    route: 'GET /alliances/:allianceId/hive-image/:imageId',
+    allowedRoles: MEMBERS,
+    prepare: async ({ allianceId, leader }) => ({
+      path: `/alliances/${allianceId}/hive-image/${(await uploadHiveImage(leader)).id}`,
+    }),
+  },
+  {
+    route: 'DELETE /alliances/:allianceId/hive-image',
+    allowedRoles: OFFICERS,
+    prepare: async ({ allianceId, leader }) => {
+      await uploadHiveImage(leader);
+      return { path: `/alliances/${allianceId}/hive-image` };
+    },
   },
 ] satisfies PermissionCase[];

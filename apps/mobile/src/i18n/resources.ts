@@ -8,6 +8,7 @@ import { discordText } from '../features/discord/text.ts';
 import { eventsText } from '../features/events/text.ts';
 import { exercisesText } from '../features/exercises/text.ts';
 import { goalText } from '../features/goal/text.ts';
+import { hiveText } from '../features/hive/text.ts';
 import { hubText } from '../features/hub/text.ts';
 import { kudosText } from '../features/kudos/text.ts';
 import { matchTemplatesText } from '../features/matchTemplates/text.ts';
@@ -54,6 +55,7 @@ export const translation = {
   exercises: exercisesText,
   exports: exportsText,
   goal: goalText,
+  hive: hiveText,
   hub: hubText,
   imports: importsText,
   kudos: kudosText,

@@ -9,6 +9,7 @@ export const validationText = {
   dateHasExercise: 'That day already has a record for this boss.',
   dateInFuture: 'That day hasn’t come yet.',
   endBeforeStart: 'The last day can’t be before the first.',
+  pinUnnamed: 'Choose a member or type a label.',
   resultRequired: 'Choose win or loss.',
   tierRequired: 'Choose the tier you fought.',
   tooManyDays: 'Enter at most {{limit}} days at a time.',

@@ -40,7 +40,7 @@ export interface ReplicaWrite {
 }
 
 export const CLEAR_REPLICA_STATEMENTS: readonly SqlStatement[] = [
-  { sql: "delete from settings where key = 'replica'" },
+  { sql: "delete from settings where key in ('replica', 'hiveImage')" },
   { sql: 'delete from records' },
   { sql: 'delete from commands' },
   { sql: 'delete from drafts' },

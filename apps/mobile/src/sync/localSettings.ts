@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { SqlDatabase, SqlStatement } from './syncServices.ts';
 
-type SettingKey = 'account' | 'replica' | 'clockOffset';
+type SettingKey = 'account' | 'replica' | 'clockOffset' | 'hiveImage';
 
 /** Runs a query that selects a `json` column, and parses each row's value with `schema`. */
 export async function queryJson<TValue>(

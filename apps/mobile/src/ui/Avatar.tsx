@@ -12,7 +12,7 @@ function getAvatarColor(name: string): ColorName {
 }
 
 /** Returns two characters of a script with letter case, and one of any other, whose glyphs are wider. */
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const [first = '?', second = ''] = name.match(/[\p{L}\p{N}]/gu) ?? [];
   const hasCase = first.toLowerCase() !== first.toUpperCase();
   return (hasCase ? first + second : first).toUpperCase();

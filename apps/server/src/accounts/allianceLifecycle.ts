@@ -13,7 +13,7 @@ import { notifyChange } from '../sync/changeChannel.ts';
 import { AllianceWrite, lockAlliance } from '../sync/writeAlliance.ts';
 
 /** The tables outside the record store that have an `alliance_id`. */
-const SERVER_TABLE_NAMES = ['changeLog', 'scanBatches', 'syncClients'];
+const SERVER_TABLE_NAMES = ['changeLog', 'hiveImageFiles', 'scanBatches', 'syncClients'];
 
 export function createInviteCode(): string {
   return Array.from(

@@ -29,6 +29,7 @@ export interface DatabaseSchema {
   emailCodes: { email: string; purpose: CodePurpose; codeHash: string; attemptCount: number; expiresAt: string };
   rateLimits: { key: string; points: number; expire: number | null };
   alliances: { id: string; epoch: Generated<string>; version: Generated<number> };
+  hiveImageFiles: { allianceId: string; imageId: string; contents: Buffer };
   changeLog: {
     allianceId: string;
     version: number;

@@ -8,6 +8,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Heart from 'lucide-react-native/icons/heart';
+import Hexagon from 'lucide-react-native/icons/hexagon';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -33,6 +34,7 @@ export interface ToolLink {
 /** The tiles that every member sees on the Alliance tab, in display order. */
 export const MEMBER_TOOL_LINKS: readonly ToolLink[] = [
   { getLabel: () => t('announcements.link'), icon: Megaphone, color: 'accent', href: '/announcements' },
+  { getLabel: () => t('hive.title'), icon: Hexagon, color: 'shield', href: '/hive' },
   { getLabel: () => t('train.title'), icon: TrainFront, color: 'train', href: '/train' },
   { getLabel: () => t('pacts.title'), icon: Handshake, color: 'train', href: '/pacts' },
   { getLabel: () => t('season.title'), icon: Flag, color: 'canyon', href: '/season' },

@@ -1,0 +1,1 @@
+export { ShareHiveScreen as default } from '../../../features/hive/ShareHiveScreen.tsx';
