@@ -47,8 +47,8 @@ describe('createRingLayout', () => {
     ]);
   });
 
-  test('gives every member a spot on the map that overlaps no other pin', () => {
-    fc.assert(
+  test('gives every member a spot on the map that overlaps no other pin', async () => {
+    await fc.assert(
       fc.property(inputArbitrary, fc.integer({ min: 3, max: 12 }), (input, landmarkOffset) => {
         const { x, y } = input.guardCoordinates;
         const pins = createRingLayout([createLandmark({ x: x + landmarkOffset, y })], input);
@@ -63,8 +63,8 @@ describe('createRingLayout', () => {
     );
   });
 
-  test('never puts a later member in a nearer ring', () => {
-    fc.assert(
+  test('never puts a later member in a nearer ring', async () => {
+    await fc.assert(
       fc.property(inputArbitrary, (input) => {
         const spots = listMemberSpots(createRingLayout([], input));
 
@@ -120,8 +120,8 @@ describe('surfaces', () => {
     expect(markers.map(({ position }) => position.y)).toEqual([204, 132]);
   });
 
-  test('convert each grid marker back to its pin’s coordinates', () => {
-    fc.assert(
+  test('convert each grid marker back to its pin’s coordinates', async () => {
+    await fc.assert(
       fc.property(inputArbitrary, (input) => {
         const pins = createRingLayout([], input);
         const surface = createGridSurface(pins);
