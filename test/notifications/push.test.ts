@@ -145,6 +145,17 @@ describe('rosters', () => {
     expect(await getTitles()).toEqual({ leader: [], pim: titles, tove: titles });
   });
 
+  test('tells the roster that the match is cancelled', async () => {
+    const matchId = await addDraftRoster();
+    await leader.execute(confirmRoster, { matchId });
+    await discardMessages();
+
+    await leader.execute(cancelMatch, { matchId });
+
+    const titles = ['Your match is cancelled'];
+    expect(await getTitles()).toEqual({ leader: [], pim: titles, tove: titles });
+  });
+
   test('tells those whose role changes after the roster is published', async () => {
     const matchId = await addDraftRoster();
     await leader.execute(confirmRoster, { matchId });

@@ -2,7 +2,7 @@ import { joinRequests } from '@alliance/core/alliance/tables';
 import type { AllianceEvent } from '@alliance/core/registry/events';
 import { createAnnouncementPushes } from './announcementPushes.ts';
 import { listOfficerIds, type Push, type PushContext } from './push.ts';
-import { createStormPushes } from './stormPushes.ts';
+import { createCancellationPushes, createStormPushes } from './stormPushes.ts';
 import { createTrainPushes } from './trainPushes.ts';
 
 /** The events that send a push. The compiler requires a case in `createPushes` for each. */
@@ -12,6 +12,7 @@ export const PUSH_EVENT_TYPES = [
   'rosterPublished',
   'rosterRoleChanged',
   'matchRescheduled',
+  'matchCancelled',
   'starterWithdrew',
   'starterReplaced',
   'conductorAssigned',
@@ -37,6 +38,8 @@ export async function createPushes(context: PushContext, event: PushEvent): Prom
     case 'starterWithdrew':
     case 'starterReplaced':
       return createStormPushes(context, event);
+    case 'matchCancelled':
+      return createCancellationPushes(context, event);
     case 'conductorAssigned':
     case 'vipAssigned':
     case 'vipElected':

@@ -1,5 +1,5 @@
 import { timeOffPeriods } from '@alliance/core/attendance/tables';
-import type { StormEvent } from '@alliance/core/storms/events';
+import type { MatchCancelledEvent, StormEvent } from '@alliance/core/storms/events';
 import { areSignupsOpen } from '@alliance/core/storms/matchState';
 import { findOtherTeamMatch } from '@alliance/core/storms/rosterQueries';
 import { rosterSlots, signups, stormMatches, type RosterRole, type StormMatch } from '@alliance/core/storms/tables';
@@ -30,7 +30,22 @@ export async function createStormPushes(context: PushContext, event: StormEvent)
   }
 }
 
-function describeMatch(context: PushContext, match: StormMatch): string {
+export function createCancellationPushes(context: PushContext, { match, memberIds }: MatchCancelledEvent): Push[] {
+  if (match.startsAt <= context.currentTime) return [];
+  const body = describeMatch(context, match);
+  return [
+    {
+      category: 'roster',
+      memberIds,
+      title: 'Your match is cancelled',
+      body,
+      path: '/events',
+      expiresAt: match.startsAt,
+    },
+  ];
+}
+
+function describeMatch(context: PushContext, match: MatchCancelledEvent['match']): string {
   return `${STORM_NAMES[match.type]}, team ${match.team}: ${formatServerTime(context, match.startsAt)}.`;
 }
 

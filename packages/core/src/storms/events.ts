@@ -1,4 +1,11 @@
-import type { RosterRole } from './tables.ts';
+import type { RosterRole, StormMatch } from './tables.ts';
+
+/** Carries its own details, because the match and its roster are deleted. */
+export interface MatchCancelledEvent {
+  readonly type: 'matchCancelled';
+  readonly match: Pick<StormMatch, 'type' | 'team' | 'startsAt'>;
+  readonly memberIds: string[];
+}
 
 export type StormEvent =
   | { type: 'signupsOpened'; matchId: string }

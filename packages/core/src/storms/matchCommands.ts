@@ -1,3 +1,4 @@
+import pick from 'lodash/pick.js';
 import * as v from 'valibot';
 import { allianceProfiles } from '../alliance/tables.ts';
 import { MAX_BRIEFING_LENGTH } from '../game/storms.ts';
@@ -18,7 +19,7 @@ import {
 } from './matchWrites.ts';
 import { requireValidRoster } from './rosterWrites.ts';
 import { applyStandingAvailability } from './signupWrites.ts';
-import { stormMatches } from './tables.ts';
+import { rosterSlots, stormMatches } from './tables.ts';
 
 export const createMatch = defineCommand({
   name: 'createMatch',
@@ -53,10 +54,15 @@ export const rescheduleMatch = defineCommand({
 export const cancelMatch = defineCommand({
   name: 'cancelMatch',
   input: v.object({ matchId: IdSchema }),
-  async execute({ records, actor }, { matchId }) {
+  async execute({ records, actor, emit }, { matchId }) {
     requireOfficer(actor);
     const match = await records.getOrThrow(stormMatches, { id: matchId });
     requireUnclosedMatch(match);
+    if (match.preparation === 'rostered') {
+      const slots = await records.listBy(rosterSlots, 'matchId', matchId);
+      const memberIds = slots.filter((slot) => !slot.hasWithdrawn).map((slot) => slot.memberId);
+      emit({ type: 'matchCancelled', match: pick(match, 'type', 'team', 'startsAt'), memberIds });
+    }
     await deleteMatch(records, match);
   },
 });
