@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { DEMO_NAMES } from '../../dev/demo/names.ts';
+import { DEMO_TIME } from '../browser/demoTime.ts';
 import { expect, test } from '../browser/fixtures.ts';
 import { arrangeScreenshot, pickScreenshots, type ArrangedRow } from '../browser/scans.ts';
 import { drawResultsMail } from '../scans/reader/drawMail.ts';
@@ -109,6 +111,18 @@ test('the member list', async ({ server, openPhone }) => {
   await phone.getButton('Confirm and save 3 rows').click();
   await expect(phone.getText('Not on these screenshots')).toBeVisible();
   await phone.capture('scans-members-saved');
+});
+
+test('a used-up allowance', async ({ server, demo, openPhone }) => {
+  const batch = { allianceId: demo.leader.allianceId, kind: 'power', status: 'saved', startedAt: DEMO_TIME } as const;
+  await server.context.database
+    .insertInto('scanBatches')
+    .values(Array.from({ length: 200 }, () => ({ ...batch, id: randomUUID() })))
+    .execute();
+  const phone = await openPhone('officer', '/scan/review?kind=power');
+  await expect(phone.getText(/^All 200 scans/)).toBeVisible();
+  await expect(phone.getButton('Choose screenshots')).toBeDisabled();
+  await phone.capture('scans-allowance-used');
 });
 
 test('the paywall', async ({ openPhone }) => {

@@ -91,14 +91,14 @@ export const refusalText = {
   // Scans
   scanAllowanceUsed: 'Your alliance has used all {{limit}} scans of this month.',
   scanExpired: 'This screenshot is no longer stored. Remove it and add it again.',
-  scanFailed: 'We couldn’t read this screenshot. It wasn’t counted.',
+  scanFailed: 'Reading failed. No scan was used.',
   scanInProgress: 'This screenshot is still being read. Try again in a moment.',
   scanNoList: 'No list of players here. Take the screenshot with the list open.',
   scanNoOutcome: 'No scores here. Take the screenshot at the top of the results mail.',
   scanNotConfirmed: 'Check every highlighted row, then confirm the review.',
   scanNotImage: 'This isn’t a readable PNG, JPEG or WebP picture.',
   scanNotInReview: 'Some of these screenshots were saved already. Discard this scan and start again.',
-  scanTimedOut: 'Reading took too long. It wasn’t counted.',
+  scanTimedOut: 'Reading took too long. No scan was used.',
   scanTooLarge: 'This picture is larger than {{megabytes}} MB or {{megapixels}} megapixels.',
 
   // Spreadsheets

@@ -8,6 +8,9 @@ import { colors, radii } from '../../ui/theme.ts';
 import { useAlliance } from '../shell/contexts.ts';
 import { fetchCrop } from './scanRequests.ts';
 
+/** A taller crop is scaled down, so that the choices below it stay on screen. */
+const MIN_ASPECT_RATIO = 3.5;
+
 interface CropImageProps {
   readonly batchId: string;
   /** Omit it for the score panel of a results mail. */
@@ -26,7 +29,7 @@ export const CropImage = observer(function CropImage({ batchId, rowIndex }: Crop
 
   if (isLoaded) {
     return (
-      <View style={styles.frame}>
+      <View style={[styles.frame, { aspectRatio: Math.max(MIN_ASPECT_RATIO, crop.width / crop.height) }]}>
         <Image
           accessible
           aria-label={t('scans.review.cropLabel')}
@@ -38,7 +41,7 @@ export const CropImage = observer(function CropImage({ batchId, rowIndex }: Crop
     );
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, styles.placeholder]}>
       {crop === 'loading' && !isOffline ? (
         <ActivityIndicator color={colors.textSecondary} />
       ) : (
@@ -52,11 +55,12 @@ export const CropImage = observer(function CropImage({ batchId, rowIndex }: Crop
 
 const styles = StyleSheet.create({
   frame: {
-    height: 68,
+    width: '100%',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
+  placeholder: { minHeight: 64 },
   image: { flex: 1 },
 });

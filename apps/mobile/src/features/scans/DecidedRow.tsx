@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { Row } from '../../ui/layout.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { colors, spacing } from '../../ui/theme.ts';
@@ -46,7 +46,6 @@ export const DecidedRow = observer(function DecidedRow({ draft, row, onPress }: 
     entry.action === 'add' && t('scans.review.addNew'),
     role && t(`scans.review.roles.${role}`),
     basis && t(`scans.review.bases.${basis}`),
-    isChanged && t('scans.review.previous', { amount: formatAmount(storedValue) }),
   ];
   const figures = (
     <Row gap={spacing.card}>
@@ -57,14 +56,20 @@ export const DecidedRow = observer(function DecidedRow({ draft, row, onPress }: 
           {t('scans.review.percent', { percent: Math.floor(reading.confidence * 100) })}
         </Text>
       )}
-      <Text variant="number">{formatAmount(entry.value)}</Text>
+      <Column gap={0} align="flex-end">
+        <Text variant="number">{formatAmount(entry.value)}</Text>
+        {isChanged && (
+          <Text variant="chip" color="accent">
+            {t('scans.review.previous', { amount: formatAmount(storedValue) })}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
   return (
     <MemberRow
       member={entry.action === 'add' ? entry : (member ?? reading)}
-      subtitle={notes.filter(Boolean).join(' · ')}
-      subtitleColor={isChanged ? 'accent' : 'textSecondary'}
+      subtitle={notes.filter(Boolean).join('\n')}
       hasWideAction
       trailing={figures}
       onPress={onPress}

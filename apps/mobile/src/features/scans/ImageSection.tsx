@@ -1,3 +1,4 @@
+import { BoardKindSchema } from '@alliance/core/scans/target';
 import { t } from 'i18next';
 import ImageIcon from 'lucide-react-native/icons/image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -43,8 +44,13 @@ function describeImage(image: DraftImage): Pick<ListRowProps, 'subtitle' | 'subt
   if (!result) {
     return { subtitle: refusal ? getRefusalMessage(refusal) : t('scans.images.interrupted'), subtitleColor: 'danger' };
   }
-  const subtitle = result.outcome ? t('scans.images.outcome') : t('scans.images.rows', { count: result.rows.length });
-  return { subtitle, subtitleColor: 'success' };
+  if (result.outcome) return { subtitle: t('scans.images.outcome'), subtitleColor: 'success' };
+  const board = BoardKindSchema.options.find((kind) => result.rows.some(({ label }) => label === kind));
+  const parts = [
+    t('scans.images.rows', { count: result.rows.length }),
+    board && t('scans.images.board', { board: t(`scans.steps.${board}`) }),
+  ];
+  return { subtitle: parts.filter(Boolean).join(' · '), subtitleColor: 'success' };
 }
 
 const ImageRow = observer(function ImageRow(props: ScanDraftProps & { readonly image: DraftImage }): ReactElement {

@@ -84,7 +84,12 @@ export const QuestionCard = observer(function QuestionCard(props: QuestionCardPr
           </>
         )}
         {problem === 'unmatched' && (
-          <Button {...PILL_PROPS} label={t('scans.review.addNew')} onPress={() => onOpen('add')} />
+          <Button
+            {...PILL_PROPS}
+            label={t('scans.review.addNewShort')}
+            accessibilityLabel={t('scans.review.addNew')}
+            onPress={() => onOpen('add')}
+          />
         )}
         <Button
           {...PILL_PROPS}

@@ -47,7 +47,9 @@ export const ReviewHeader = observer(function ReviewHeader({ draft, picker }: Sc
           {openCount > 0 && (
             <Chip label={t('scans.review.toCheck', { count: openCount })} color="accent" icon={TriangleAlert} />
           )}
-          {review.blocker === null && <Chip label={t('scans.review.allChecked')} color="success" icon={Check} />}
+          {review.blocker === null && draft.unreadImages.length === 0 && (
+            <Chip label={t('scans.review.allChecked')} color="success" icon={Check} />
+          )}
         </Row>
         <Text variant="caption" color="textSecondary">
           {sourceParts.filter(Boolean).join(' · ')}
