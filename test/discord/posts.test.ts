@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { postAnnouncement } from '@alliance/core/announcements/announcementCommands';
 import { setDonations } from '@alliance/core/contributions/contributionCommands';
 import { setDiscordTopic } from '@alliance/core/discord/discordCommands';
-import { rescheduleMatch } from '@alliance/core/storms/matchCommands';
+import { cancelMatch, rescheduleMatch } from '@alliance/core/storms/matchCommands';
 import { closeMatch, setMatchScores } from '@alliance/core/storms/resultCommands';
 import { confirmRoster, replaceStarter, setRosterRoles } from '@alliance/core/storms/rosterCommands';
 import { setTrainConductor } from '@alliance/core/train/trainCommands';
@@ -109,6 +109,15 @@ describe('a roster', () => {
 
     expect(await channel.listPosts()).toContain(
       '**New time: Desert Storm, team A**\nStarts <t:1800010800:F> (<t:1800010800:R>) · 09:00 server time',
+    );
+  });
+
+  test('has its cancellation posted', async () => {
+    await leader.execute(confirmRoster, { matchId });
+    await leader.execute(cancelMatch, { matchId });
+
+    expect(await channel.listPosts()).toContain(
+      '**Cancelled: Desert Storm, team A**\nIt was planned for <t:1800043200:F> (<t:1800043200:R>) · 18:00 server time',
     );
   });
 

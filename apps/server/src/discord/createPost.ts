@@ -8,7 +8,7 @@ import { trainDays } from '@alliance/core/train/tables';
 import { escapeMarkdown, formatReaderTime, joinLines } from './markdown.ts';
 import { formatEventTime, formatMemberName, type PostContext } from './postContext.ts';
 import { createRecapLines } from './recapPost.ts';
-import { createStormLines } from './stormPosts.ts';
+import { createCancellationLines, createStormLines } from './stormPosts.ts';
 
 /** The events that are posted. The compiler requires a topic and a case in `createLines` for each. */
 export const POSTED_EVENT_TYPES = [
@@ -17,6 +17,7 @@ export const POSTED_EVENT_TYPES = [
   'rosterPublished',
   'rosterRoleChanged',
   'matchRescheduled',
+  'matchCancelled',
   'starterReplaced',
   'trainPostDue',
   'announcementPosted',
@@ -31,6 +32,7 @@ export const TOPICS_BY_EVENT_TYPE: Record<PostedEvent['type'], DiscordTopic> = {
   rosterPublished: 'rosters',
   rosterRoleChanged: 'rosters',
   matchRescheduled: 'rosters',
+  matchCancelled: 'rosters',
   starterReplaced: 'rosters',
   trainPostDue: 'train',
   announcementPosted: 'announcements',
@@ -50,7 +52,7 @@ export function createTestPost({ name, tag }: AllianceProfile): string {
   ]);
 }
 
-function createLines(context: PostContext, event: PostedEvent): Promise<string[]> {
+async function createLines(context: PostContext, event: PostedEvent): Promise<string[]> {
   switch (event.type) {
     case 'signupsOpened':
     case 'signupReminderDue':
@@ -59,6 +61,8 @@ function createLines(context: PostContext, event: PostedEvent): Promise<string[]
     case 'matchRescheduled':
     case 'starterReplaced':
       return createStormLines(context, event);
+    case 'matchCancelled':
+      return createCancellationLines(context, event);
     case 'trainPostDue':
       return createTrainLines(context, event.date);
     case 'announcementPosted':

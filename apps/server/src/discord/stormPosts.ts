@@ -1,6 +1,6 @@
 import { sortMembersByName } from '@alliance/core/members/memberQueries';
 import { members } from '@alliance/core/members/tables';
-import type { StormEvent } from '@alliance/core/storms/events';
+import type { MatchCancelledEvent, StormEvent } from '@alliance/core/storms/events';
 import { areSignupsOpen } from '@alliance/core/storms/matchState';
 import { rosterSlots, stormMatches, type RosterRole, type StormMatch } from '@alliance/core/storms/tables';
 import { STORM_NAMES } from '../notifications/stormPushes.ts';
@@ -30,11 +30,17 @@ export async function createStormLines(context: PostContext, event: PostedStormE
   }
 }
 
+export function createCancellationLines(context: PostContext, { match }: MatchCancelledEvent): string[] {
+  if (match.startsAt <= context.currentTime) return [];
+  return [formatTitle(match, 'Cancelled'), `It was planned for ${formatEventTime(context, match.startsAt)}`];
+}
+
+function formatTitle({ type, team }: Pick<StormMatch, 'type' | 'team'>, title: string): string {
+  return `**${title}: ${STORM_NAMES[type]}, team ${team}**`;
+}
+
 function createHeaderLines(context: PostContext, match: StormMatch, title: string): string[] {
-  return [
-    `**${title}: ${STORM_NAMES[match.type]}, team ${match.team}**`,
-    `Starts ${formatEventTime(context, match.startsAt)}`,
-  ];
+  return [formatTitle(match, title), `Starts ${formatEventTime(context, match.startsAt)}`];
 }
 
 function createSignupLines(context: PostContext, match: StormMatch, title: string): string[] {
