@@ -68,6 +68,8 @@ export const RosterList = observer(function RosterList({
         renderItem={renderCell}
         customHandle
         dragActivationDelay={0}
+        // By default, a finger that moves 5 points before the next frame cancels the drag.
+        dragActivationFailOffset={Infinity}
         overDrag="vertical"
         activeItemScale={1.02}
         enableActiveItemSnap={false}
