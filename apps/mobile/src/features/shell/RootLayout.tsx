@@ -20,6 +20,14 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+/** Without an explicit redirect, the navigator falls back to its first open route by name, which is `(account)`. */
+const HOME_ROUTES = {
+  active: '(alliance)',
+  signedOut: '(signedOut)',
+  withoutAlliance: '(withoutAlliance)',
+  pending: 'pending',
+} as const;
+
 initializeI18n();
 void SplashScreen.preventAutoHideAsync();
 
@@ -47,6 +55,7 @@ export const RootLayout = observer(function RootLayout(): ReactElement | null {
   }, [isReady]);
   // The navigator mounts only now, so that its guards do not discard a deep link while the session loads.
   if (!isReady) return null;
+  const homeRoute = HOME_ROUTES[status];
 
   return (
     <GestureHandlerRootView>
@@ -57,19 +66,19 @@ export const RootLayout = observer(function RootLayout(): ReactElement | null {
             <NotificationProvider>
               <DialogHost>
                 <Stack screenOptions={STACK_OPTIONS}>
-                  <Stack.Protected guard={status === 'active'}>
+                  <Stack.Protected guard={status === 'active'} redirectTo={homeRoute}>
                     <Stack.Screen name="(alliance)" />
                   </Stack.Protected>
-                  <Stack.Protected guard={status === 'signedOut'}>
+                  <Stack.Protected guard={status === 'signedOut'} redirectTo={homeRoute}>
                     <Stack.Screen name="(signedOut)" />
                   </Stack.Protected>
-                  <Stack.Protected guard={status === 'withoutAlliance'}>
+                  <Stack.Protected guard={status === 'withoutAlliance'} redirectTo={homeRoute}>
                     <Stack.Screen name="(withoutAlliance)" />
                   </Stack.Protected>
-                  <Stack.Protected guard={status === 'pending'}>
+                  <Stack.Protected guard={status === 'pending'} redirectTo={homeRoute}>
                     <Stack.Screen name="pending" />
                   </Stack.Protected>
-                  <Stack.Protected guard={status !== 'signedOut'}>
+                  <Stack.Protected guard={status !== 'signedOut'} redirectTo={homeRoute}>
                     <Stack.Screen name="(account)" />
                   </Stack.Protected>
                 </Stack>
