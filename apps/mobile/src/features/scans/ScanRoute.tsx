@@ -12,13 +12,15 @@ import { useAlliance } from '../shell/contexts.ts';
 import { NotFoundScreen } from '../shell/NotFoundScreen.tsx';
 import { findTargetMatch, getTargetTitle } from './scanKinds.ts';
 import { ScanScreen } from './ScanScreen.tsx';
+import { ScanStartScreen } from './ScanStartScreen.tsx';
 import { getCurrentTarget } from './scanTargets.ts';
 
-/** The link's parameters are a `ScanTarget`. A kind without an event defaults to the current period. */
+/** The link's parameters are a `ScanTarget`, whose period is optional. A link without a kind asks for one. */
 export const ScanRoute = observer(function ScanRoute(): ReactElement {
   const alliance = useAlliance();
   const { view, clock } = alliance;
   const parameters = useLocalSearchParams();
+  if (parameters.kind === undefined) return <ScanStartScreen />;
   const defaults = v.is(PeriodKindSchema, parameters.kind) ? getCurrentTarget(alliance, parameters.kind) : {};
   const parsedTarget = v.safeParse(ScanTargetSchema, { ...defaults, ...parameters });
   if (!parsedTarget.success) return <NotFoundScreen />;
