@@ -53,6 +53,8 @@ export const ScheduledEventFormScreen = observer(function ScheduledEventFormScre
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(createEventFormSchema(currentTime, event && initialDetails.startsAt)),
     defaultValues: initialDetails,
+    // By default the resolver stops at the first failed rule of the schema, which would hide the start's error.
+    criteriaMode: 'all',
   });
   const { field: startField, fieldState: startState } = useController({ control, name: 'startsAt' });
   const [kind, intervalDays] = useWatch({ control, name: ['kind', 'intervalDays'] });

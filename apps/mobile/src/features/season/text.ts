@@ -1,6 +1,6 @@
 export const seasonText = {
   title: 'Season',
-  planningAid: 'A planning aid. Nothing here acts in the game.',
+  planningAid: 'Planning aid · takes no in-game action',
   section: 'Section',
   tabs: { guide: 'Guide', territory: 'Territory', copper: 'Copper' },
   name: 'Season {{season}}',
