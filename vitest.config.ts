@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each test server opens up to 14 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'unit', include: ['{packages,apps}/*/src/**/*.test.ts'] } },
       {

@@ -27,15 +27,13 @@ function listTenureEvents(member: Member): RosterEvent[] {
 /** Returns the arrivals, departures, renames and rank changes of `members` since `startDate`, latest first. */
 export function listRosterEvents(view: RecordView, members: readonly Member[], startDate: CalendarDate): RosterEvent[] {
   const events = members.flatMap((member) => [
-    ...view
-      .listBy(memberChanges, 'memberId', member.id)
-      .map(({ changedAt, field, previousValue, newValue }) => ({
-        member,
-        occurredAt: changedAt,
-        type: field,
-        previousValue,
-        newValue,
-      })),
+    ...view.listBy(memberChanges, 'memberId', member.id).map(({ changedAt, field, previousValue, newValue }) => ({
+      member,
+      occurredAt: changedAt,
+      type: field,
+      previousValue,
+      newValue,
+    })),
     ...listTenureEvents(member),
   ]);
   return orderBy(
