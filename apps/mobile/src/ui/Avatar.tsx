@@ -12,27 +12,40 @@ function getAvatarColor(name: string): ColorName {
 }
 
 /** Returns two characters of a script with letter case, and one of any other, whose glyphs are wider. */
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const [first = '?', second = ''] = name.match(/[\p{L}\p{N}]/gu) ?? [];
   const hasCase = first.toLowerCase() !== first.toUpperCase();
   return (hasCase ? first + second : first).toUpperCase();
 }
 
-export function Avatar({ name, size = 36 }: { readonly name: string; readonly size?: number }): ReactElement {
-  const color = getAvatarColor(name);
+interface InitialsProps {
+  readonly name: string;
+  readonly color: ColorName;
+  /** The diameter of the shape that holds them. */
+  readonly size: number;
+}
+
+export function Initials({ name, color, size }: InitialsProps): ReactElement {
   const initials = getInitials(name);
   // Barlow Condensed has Latin letters only.
   const isLatin = /^[\p{Script=Latin}\d]+$/u.test(initials);
   return (
+    <Text
+      variant={isLatin ? 'heading' : 'bodyStrong'}
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize: size * (isLatin ? 0.42 : 0.36), lineHeight: size * 0.56 }}
+    >
+      {initials}
+    </Text>
+  );
+}
+
+export function Avatar({ name, size = 36 }: { readonly name: string; readonly size?: number }): ReactElement {
+  const color = getAvatarColor(name);
+  return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: getTint(color, 0.2) }]}>
-      <Text
-        variant={isLatin ? 'heading' : 'bodyStrong'}
-        color={color}
-        allowFontScaling={false}
-        style={{ fontSize: size * (isLatin ? 0.42 : 0.36), lineHeight: size * 0.56 }}
-      >
-        {initials}
-      </Text>
+      <Initials name={name} color={color} size={size} />
     </View>
   );
 }

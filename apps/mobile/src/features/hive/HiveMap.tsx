@@ -17,7 +17,7 @@ import {
 } from 'react-native-gesture-handler';
 import { IconButton } from '../../ui/Button.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme.ts';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme.ts';
 import { HiveCanvas, type HiveCanvasProps } from './HiveCanvas.tsx';
 
 const ZOOM_STEP = 1.6;
@@ -64,7 +64,7 @@ export function HiveMap({ onTap, action, ...canvasProps }: HiveMapProps): ReactE
         </View>
       </GestureDetector>
       <View style={styles.action}>{action}</View>
-      <Row gap={spacing.tiny} style={styles.zoomButtons}>
+      <Row gap={0} style={styles.zoomButtons}>
         <IconButton icon={Scan} label={t('hive.showAll')} onPress={viewport.showOverview} />
         <IconButton icon={Minus} label={t('hive.zoomOut')} onPress={() => viewport.zoomBy(1 / ZOOM_STEP)} />
         <IconButton icon={Plus} label={t('hive.zoomIn')} onPress={() => viewport.zoomBy(ZOOM_STEP)} />
@@ -77,5 +77,13 @@ const styles = StyleSheet.create({
   frame: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
   target: { flex: 1 },
   action: { position: 'absolute', left: spacing.small, bottom: spacing.small },
-  zoomButtons: { position: 'absolute', right: spacing.small, bottom: spacing.small },
+  zoomButtons: {
+    position: 'absolute',
+    right: spacing.small,
+    bottom: spacing.small,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
 });

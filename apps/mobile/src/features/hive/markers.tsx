@@ -9,7 +9,7 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { getInitials } from '../../ui/Avatar.tsx';
+import { Initials } from '../../ui/Avatar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { colors, getTint, radii, type ColorName } from '../../ui/theme.ts';
 import { useAlliance } from '../shell/contexts.ts';
@@ -44,11 +44,7 @@ interface MarkerSymbolProps {
 function MarkerSymbol({ member, isGuard, size, color }: MarkerSymbolProps): ReactElement {
   const Icon = isGuard ? Crown : Flag;
   if (!member) return <Icon size={size} color={colors[color]} />;
-  return (
-    <Text variant="heading" color={color} allowFontScaling={false} style={{ fontSize: size, lineHeight: size * 1.2 }}>
-      {getInitials(member.name)}
-    </Text>
-  );
+  return <Initials name={member.name} color={color} size={2 * size} />;
 }
 
 /** A base on the grid, drawn to scale. */
@@ -67,7 +63,7 @@ export const GridMarker = observer(function GridMarker(props: MarkerProps): Reac
   return (
     <View style={[styles.base, frame]}>
       {props.isSelected && <View style={styles.selectionRing} />}
-      <MarkerSymbol member={member} isGuard={pin.isGuard} size={26} color={isSolid ? 'textOnAccent' : color} />
+      <MarkerSymbol member={member} isGuard={pin.isGuard} size={28} color={isSolid ? 'textOnAccent' : color} />
       <Text variant="chip" color={isSolid ? 'textOnAccent' : 'textPrimary'} numberOfLines={1} allowFontScaling={false}>
         {pin.isGuard ? t('hive.guardShort') : getPinName(view, pin)}
       </Text>

@@ -7,6 +7,8 @@ import { clamp, useDerivedValue, useSharedValue, withTiming, type DerivedValue }
 const MAX_SCALE = 1.5;
 /** Names on the grid are readable at this scale, with two rings of neighbours in view. */
 const FOCUS_SCALE = 0.9;
+/** The pan reaches this far beyond the top and bottom, so that the last row can clear the map's buttons. */
+const VERTICAL_OVERSCROLL = 56;
 
 interface Size {
   readonly width: number;
@@ -24,7 +26,7 @@ function limitCamera(camera: Camera, viewport: Size, surface: Size): Camera {
   const fitScale = Math.min(viewport.width / surface.width, viewport.height / surface.height);
   const scale = clamp(camera.scale, fitScale, Math.max(fitScale, MAX_SCALE));
   const maxX = Math.max(0, (surface.width - viewport.width / scale) / 2);
-  const maxY = Math.max(0, (surface.height - viewport.height / scale) / 2);
+  const maxY = Math.max(0, (surface.height - (viewport.height - 2 * VERTICAL_OVERSCROLL) / scale) / 2);
   return { scale, x: clamp(camera.x, -maxX, maxX), y: clamp(camera.y, -maxY, maxY) };
 }
 
