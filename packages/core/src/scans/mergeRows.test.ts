@@ -67,6 +67,12 @@ describe('findRankingGaps', () => {
     ]);
   });
 
+  test('reports no gap for a row whose misread value puts it out of order', () => {
+    const rows = mergeImages([createRankedRow(1), createRankedRow(2, { value: 9 }), createRankedRow(3)]);
+
+    expect(findRankingGaps(rows)).toEqual([]);
+  });
+
   test('ignores a pinned row below the scanned positions', () => {
     expect(findRankingGaps(mergeImages([createRankedRow(1), createRankedRow(57, { isPinned: true })]))).toEqual([]);
   });

@@ -63,15 +63,18 @@ export function mergeRows(results: readonly ScanResult[]): MergedRow[] {
 
 /** Returns the positions that no image shows, above the last row. `rows` are in the order of `mergeRows`. */
 export function findRankingGaps(rows: readonly MergedRow[]): RankingGap[] {
-  const gaps: RankingGap[] = [];
-  // A pinned row below the scanned part of the list does not extend it.
-  const lastListedIndex = rows.map(({ isPinned }) => isPinned).lastIndexOf(false);
-  let expectedPosition = 1;
-  for (const { position } of rows.slice(0, lastListedIndex + 1)) {
-    if (position !== null && position > expectedPosition) {
-      gaps.push({ firstPosition: expectedPosition, lastPosition: position - 1 });
-    }
-    expectedPosition = position === null ? expectedPosition + 1 : position + 1;
+  const shownPositions = new Set<number>();
+  let previousPosition = 0;
+  let lastListedPosition = 0;
+  for (const { position, isPinned } of rows) {
+    // A row with an unreadable position follows the row with the next higher value.
+    previousPosition = position ?? previousPosition + 1;
+    shownPositions.add(previousPosition);
+    // A pinned row below the scanned part of the list does not extend it.
+    if (!isPinned) lastListedPosition = Math.max(lastListedPosition, previousPosition);
   }
-  return gaps;
+  const positions = sortBy([...shownPositions]).filter((position) => position <= lastListedPosition);
+  return positions
+    .map((position, index) => ({ firstPosition: (positions[index - 1] ?? 0) + 1, lastPosition: position - 1 }))
+    .filter(({ firstPosition, lastPosition }) => firstPosition <= lastPosition);
 }
