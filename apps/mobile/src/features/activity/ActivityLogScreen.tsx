@@ -60,6 +60,8 @@ export const ActivityLogScreen = observer(function ActivityLogScreen(): ReactEle
     <ScreenFrame header={header}>
       <HistoryGate from={initialStartDate} isPadded>
         <SectionedList
+          // A new selection starts at its latest entry.
+          key={JSON.stringify(selection)}
           sections={sections}
           getKey={(entry) => entry.id}
           renderItem={(entry) => (
