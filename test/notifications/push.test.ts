@@ -180,6 +180,16 @@ describe('rosters', () => {
     expect(await getTitles()).toEqual({ leader: ['Pim can’t make it'], pim: [], tove: [] });
   });
 
+  test('tells the officers when a substitute withdraws', async () => {
+    const matchId = await addDraftRoster();
+    await leader.execute(confirmRoster, { matchId });
+    await discardMessages();
+
+    await tove.execute(setWithdrawal, { matchId, memberId: tove.memberId, hasWithdrawn: true });
+
+    expect(await getTitles()).toEqual({ leader: ['Tove can’t make it'], pim: [], tove: [] });
+  });
+
   test('tells the substitute who replaces a starter', async () => {
     const matchId = await addDraftRoster();
     await leader.execute(confirmRoster, { matchId });

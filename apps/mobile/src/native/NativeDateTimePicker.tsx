@@ -13,6 +13,7 @@ export function NativeDateTimePicker({ label, mode, value, onChange }: DateTimeP
     mode,
     value: new Date(value),
     accentColor: colors.accent,
+    themeVariant: 'dark' as const,
     onValueChange(_event: unknown, date: Date): void {
       setIsDialogOpen(false);
       onChange(date.toISOString());
@@ -21,7 +22,7 @@ export function NativeDateTimePicker({ label, mode, value, onChange }: DateTimeP
   if (Platform.OS === 'ios') {
     return (
       <View aria-label={label} style={{ width: mode === 'date' ? 132 : 96 }}>
-        <SystemPicker {...pickerProps} display="compact" themeVariant="dark" />
+        <SystemPicker {...pickerProps} display="compact" />
       </View>
     );
   }

@@ -14,6 +14,7 @@ export const PUSH_EVENT_TYPES = [
   'matchRescheduled',
   'matchCancelled',
   'starterWithdrew',
+  'substituteWithdrew',
   'starterReplaced',
   'conductorAssigned',
   'vipAssigned',
@@ -36,6 +37,7 @@ export async function createPushes(context: PushContext, event: PushEvent): Prom
     case 'rosterRoleChanged':
     case 'matchRescheduled':
     case 'starterWithdrew':
+    case 'substituteWithdrew':
     case 'starterReplaced':
       return createStormPushes(context, event);
     case 'matchCancelled':

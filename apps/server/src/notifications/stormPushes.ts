@@ -24,7 +24,9 @@ export async function createStormPushes(context: PushContext, event: StormEvent)
     case 'matchRescheduled':
       return [await createReschedulePush(context, match)];
     case 'starterWithdrew':
-      return createWithdrawalPushes(context, match, event.memberId);
+      return createStarterWithdrawalPushes(context, match, event.memberId);
+    case 'substituteWithdrew':
+      return [createWithdrawalPush(context, match, event.memberId, 'You have one substitute fewer.')];
     case 'starterReplaced':
       return createReplacementPushes(context, match, event);
   }
@@ -115,17 +117,22 @@ async function createReschedulePush(context: PushContext, match: StormMatch): Pr
   };
 }
 
-async function createWithdrawalPushes(context: PushContext, match: StormMatch, memberId: string): Promise<Push[]> {
+function createWithdrawalPush(context: PushContext, match: StormMatch, memberId: string, consequence: string): Push {
+  return {
+    ...createRosterContent(match),
+    memberIds: listOfficerIds(context).filter((officerId) => officerId !== memberId),
+    title: `${findMemberName(context, memberId) ?? 'A player'} can’t make it`,
+    body: `${describeMatch(context, match)} ${consequence}`,
+  };
+}
+
+async function createStarterWithdrawalPushes(
+  context: PushContext,
+  match: StormMatch,
+  memberId: string,
+): Promise<Push[]> {
   const slot = await context.records.get(rosterSlots, { matchId: match.id, memberId });
-  if (!slot?.hasWithdrawn) return [];
-  return [
-    {
-      ...createRosterContent(match),
-      memberIds: listOfficerIds(context).filter((officerId) => officerId !== memberId),
-      title: `${findMemberName(context, memberId) ?? 'A starter'} can’t make it`,
-      body: `${describeMatch(context, match)} Pick a substitute.`,
-    },
-  ];
+  return slot?.hasWithdrawn ? [createWithdrawalPush(context, match, memberId, 'Pick a substitute.')] : [];
 }
 
 async function createReplacementPushes(

@@ -158,3 +158,18 @@ export async function copyAssignment(
   const assignment = await records.get(planAssignments, { matchId, memberId });
   if (assignment) records.put(planAssignments, { ...assignment, memberId: replacementId });
 }
+
+/** When `moves` swap one starter for one other member, copies the starter's assignment. It must run before the moves. */
+export async function copySwappedAssignment(
+  records: RecordStore,
+  matchId: string,
+  moves: readonly { memberId: string; role: RosterRole | null }[],
+): Promise<void> {
+  if (moves.length !== 2) return;
+  const outgoingMove = moves.find(({ role }) => role !== 'starter');
+  const incomingMove = moves.find(({ role }) => role === 'starter');
+  if (!outgoingMove || !incomingMove) return;
+  const incomingSlot = await records.get(rosterSlots, { matchId, memberId: incomingMove.memberId });
+  if (incomingSlot?.role === 'starter') return;
+  await copyAssignment(records, matchId, outgoingMove.memberId, incomingMove.memberId);
+}

@@ -52,6 +52,18 @@ describe('roster changes', () => {
     expect(planned.getAssignment(1)).toBeUndefined();
   });
 
+  test('a substitute who is swapped with a starter inherits the posts', async () => {
+    const expectedPostIds = planned.getAssignment(1)?.postIds;
+    const moves = [
+      { memberId: planned.getId(1), role: 'sub' as const },
+      { memberId: planned.getId(7), role: 'starter' as const },
+    ];
+
+    await planned.alliance.execute(setRosterRoles, { matchId: planned.matchId, moves });
+
+    expect(planned.getAssignment(7)).toMatchObject({ postIds: expectedPostIds });
+  });
+
   test('a replacement inherits the posts and the Judicator role', async () => {
     await replacePlayer(1, 8);
 

@@ -14,4 +14,5 @@ export type StormEvent =
   | { type: 'rosterRoleChanged'; matchId: string; memberId: string; role: RosterRole | null }
   | { type: 'matchRescheduled'; matchId: string }
   | { type: 'starterWithdrew'; matchId: string; memberId: string }
+  | { type: 'substituteWithdrew'; matchId: string; memberId: string }
   | { type: 'starterReplaced'; matchId: string; memberId: string; replacementId: string };

@@ -3,7 +3,7 @@ import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { getActiveMember } from '../members/memberQueries.ts';
 import { PowerBasisSchema } from '../members/power.ts';
 import { requireOfficer, requireSelfOrOfficer } from '../members/ranks.ts';
-import { copyAssignment } from '../plans/planWrites.ts';
+import { copyAssignment, copySwappedAssignment } from '../plans/planWrites.ts';
 import { defineCommand } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
 import { Refusal } from '../records/refusal.ts';
@@ -26,6 +26,7 @@ export const setRosterRoles = defineCommand({
     requireOfficer(actor);
     const match = await records.getOrThrow(stormMatches, { id: matchId });
     requireUnclosedMatch(match);
+    await copySwappedAssignment(records, matchId, moves);
     for (const { memberId, role } of moves) {
       if (role !== null) await getActiveMember(records, memberId);
       const previousRole = (await records.get(rosterSlots, { matchId, memberId }))?.role ?? null;

@@ -68,6 +68,7 @@ export async function applyAnswerToRoster(
   if (!slot || slot.hasWithdrawn === !available) return;
   if (!available && (slot.role === 'sub' || match.preparation !== 'rostered')) {
     await putRosterRole(records, match, memberId, null);
+    if (match.preparation === 'rostered') emit({ type: 'substituteWithdrew', matchId: match.id, memberId });
     return;
   }
   records.put(rosterSlots, { ...slot, hasWithdrawn: !available });

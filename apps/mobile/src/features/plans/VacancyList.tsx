@@ -1,3 +1,4 @@
+import type { Member } from '@alliance/core/members/tables';
 import { chooseSuccessor, type ReuseReview, type SuccessorChoices, type Vacancy } from '@alliance/core/plans/reuse';
 import type { BuildingLabels } from '@alliance/core/plans/tables';
 import { t } from 'i18next';
@@ -24,6 +25,11 @@ export function VacancyList({ review, labels, onChange }: VacancyListProps): Rea
   const [editedMemberId, setEditedMemberId] = useState<string>();
   const editedVacancy = review.vacancies.find(({ assignment }) => assignment.memberId === editedMemberId);
   const hasNewcomers = review.newcomers.length > 0;
+
+  function describeNewcomer({ id }: Member): string {
+    const vacancy = review.vacancies.find(({ successor }) => successor?.id === id);
+    return vacancy ? formatRoute(vacancy.assignment.postIds, labels) : t('plans.map.unassigned');
+  }
 
   function selectSuccessor(vacancy: Vacancy, successorId: string | null): void {
     setEditedMemberId(undefined);
@@ -55,6 +61,7 @@ export function VacancyList({ review, labels, onChange }: VacancyListProps): Rea
         <MemberPicker
           title={t('plans.reuse.pickerTitle', { name: getAbsenteeName(editedVacancy) })}
           members={review.newcomers}
+          getSubtitle={describeNewcomer}
           header={
             <RowGroup>
               <ListRow title={t('plans.reuse.nobody')} onPress={() => selectSuccessor(editedVacancy, null)} />

@@ -34,7 +34,7 @@ export const rosterText = {
     confirmTitle: 'Give up your slot?',
     confirmMessages: {
       starter: 'Your officers are told, so that someone else can step in.',
-      sub: 'You come off the roster at once. Only an officer can put you back.',
+      sub: 'You come off the roster at once and your officers are told. Only they can put you back.',
     },
     keep: 'Keep my slot',
   },
