@@ -7,7 +7,7 @@ import { STORM_NAMES } from '../notifications/stormPushes.ts';
 import { escapeMarkdown, formatReaderTime } from './markdown.ts';
 import { formatEventTime, formatMemberName, type PostContext } from './postContext.ts';
 
-type PostedStormEvent = Exclude<StormEvent, { type: 'starterWithdrew' }>;
+type PostedStormEvent = Exclude<StormEvent, { type: 'starterWithdrew' | 'substituteWithdrew' }>;
 
 const ROLE_PHRASES = { starter: 'is now a starter', sub: 'is now a substitute' };
 
