@@ -4,7 +4,14 @@ import { postAnnouncement } from '@alliance/core/announcements/announcementComma
 import { announcements } from '@alliance/core/announcements/tables';
 import { sendKudos } from '@alliance/core/kudos/kudosCommands';
 import { kudosSenders, pendingKudos, receivedKudos } from '@alliance/core/kudos/tables';
-import { addMember, leaveAlliance, renameMember, restoreMember, setMemberRank, unlinkAccount } from '@alliance/core/members/memberCommands';
+import {
+  addMember,
+  leaveAlliance,
+  renameMember,
+  restoreMember,
+  setMemberRank,
+  unlinkAccount,
+} from '@alliance/core/members/memberCommands';
 import { addMemberNote } from '@alliance/core/members/noteCommands';
 import { memberNotes, members, type Member } from '@alliance/core/members/tables';
 import { releaseDueKudos } from '@alliance/server/kudos/kudosReleaseJob';
@@ -59,11 +66,17 @@ test('leaves neither the name nor a former name in any table', async () => {
 });
 
 test('keeps the rest of a text that mentions the name', async () => {
-  await leader.execute(postAnnouncement, { announcementId: randomUUID(), text: `Thanks ${name} and Kestrel!`, isPinned: false });
+  await leader.execute(postAnnouncement, {
+    announcementId: randomUUID(),
+    text: `Thanks ${name} and Kestrel!`,
+    isPinned: false,
+  });
 
   await requestDeletion(user);
 
-  expect(await server.getRecords(leader.allianceId).list(announcements)).toMatchObject([{ text: 'Thanks … and Kestrel!' }]);
+  expect(await server.getRecords(leader.allianceId).list(announcements)).toMatchObject([
+    { text: 'Thanks … and Kestrel!' },
+  ]);
 });
 
 test('deletes officers’ notes about the member', async () => {
@@ -89,6 +102,30 @@ test('deletes the kudos that the user sent, delivered or not, and keeps those of
   expect(await records.list(receivedKudos)).toMatchObject([{ id: keptId }]);
   expect(await records.list(pendingKudos)).toMatchObject([{ id: keptId }]);
   expect(await records.list(kudosSenders)).toMatchObject([{ kudosId: keptId }]);
+});
+
+test('discards the alliance’s unsaved scans and forgets their uploader', async () => {
+  const { database, clock } = server.context;
+  const id = randomUUID();
+  await database
+    .insertInto('scanBatches')
+    .values({
+      allianceId: leader.allianceId,
+      id,
+      kind: 'total',
+      status: 'review',
+      createdBy: user.id,
+      startedAt: clock.getCurrentTime(),
+      image: Buffer.from('screenshot'),
+      result: JSON.stringify({ batchId: id, rows: [{ name }], outcome: null }),
+    })
+    .execute();
+
+  await requestDeletion(user);
+
+  expect(await database.selectFrom('scanBatches').selectAll().where('id', '=', id).execute()).toMatchObject([
+    { createdBy: null, image: null, result: null },
+  ]);
 });
 
 test('removes the join request of a pending user', async () => {

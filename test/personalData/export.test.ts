@@ -32,6 +32,7 @@ test('holds only the account and devices of a user without an alliance, and no c
     exportedAt: time,
     account: { id: newUser.id, email: `${newUser.id}@example.com`, createdAt: time },
     devices: [{ name: '', signedInAt: time, lastUsedAt: time }],
+    scans: [],
     alliances: [],
   });
 });

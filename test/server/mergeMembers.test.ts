@@ -7,39 +7,25 @@ import { memberMerges, members } from '@alliance/core/members/tables';
 import { findTable, TABLES } from '@alliance/core/registry/tables';
 import { scores } from '@alliance/core/scores/tables';
 import { rosterSlots, stormMatches } from '@alliance/core/storms/tables';
-import { sql } from 'kysely';
-import camelCase from 'lodash/camelCase.js';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { seedDemo } from '../../dev/demo/seedDemo.ts';
 import { Demo } from '../browser/Demo.ts';
+import { listReferenceColumns } from '../support/listReferenceColumns.ts';
 import { startFileServer } from '../support/startFileServer.ts';
 
 const server = await startFileServer();
 
-/** Returns every column that is named like a member reference or has a foreign key to `members`. */
-async function listMemberColumns(): Promise<{ tableName: string; field: string }[]> {
-  const { rows } = await sql<{ tableName: string; field: string }>`
-    select table_name::text, column_name::text as field from information_schema.columns
-    where table_schema = 'public' and column_name like '%member\\_id'
-    union
-    select conrelid::regclass::text, attname::text from pg_constraint
-    join pg_attribute on attrelid = conrelid and attnum = any(conkey)
-    where confrelid = 'members'::regclass and attname <> 'alliance_id'
-  `.execute(server.context.database);
-  return rows.map(({ tableName, field }) => ({ tableName: camelCase(tableName), field: camelCase(field) }));
-}
-
 describe('coverage of member references', () => {
   test('every table that refers to a member is a record table, which a merge rewrites', async () => {
-    const columns = await listMemberColumns();
+    const columns = await listReferenceColumns(server, 'member');
 
     expect(columns).toContainEqual({ tableName: 'trainDays', field: 'conductorId' });
     expect(columns.filter(({ tableName }) => !findTable(tableName))).toEqual([]);
   });
 
   test('every table whose records can collide has a collision rule', async () => {
-    const uncoveredColumns = (await listMemberColumns()).filter(({ tableName, field }) => {
+    const uncoveredColumns = (await listReferenceColumns(server, 'member')).filter(({ tableName, field }) => {
       const keyFields = findTable(tableName)?.keyFields ?? [];
       const canCollide = keyFields.includes(field) && !keyFields.includes('id');
       return canCollide && !COLLISION_RULES.some(({ table }) => table.name === tableName);
@@ -49,7 +35,7 @@ describe('coverage of member references', () => {
   });
 
   test('a table that a merge reads by index has no other member reference', async () => {
-    const otherColumns = (await listMemberColumns()).filter(
+    const otherColumns = (await listReferenceColumns(server, 'member')).filter(
       ({ tableName, field }) => field !== 'memberId' && MEMBER_INDEXED_TABLES.some(({ name }) => name === tableName),
     );
 

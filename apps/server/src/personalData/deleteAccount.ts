@@ -26,7 +26,10 @@ export async function deleteAccount(context: ServerContext, userId: string, incl
       } else {
         const redact = await eraseAllianceData(write.context, userId);
         await write.save();
-        await redactRefusals(transaction, allianceId, redact);
+        if (redact) {
+          await redactRefusals(transaction, allianceId, redact);
+          await discardUnsavedScans(transaction, allianceId);
+        }
         await startNewEpoch(transaction, allianceId);
       }
       await context.jobs.deleteFinishedJobs(transaction, allianceId);
@@ -58,6 +61,14 @@ async function redactRefusals(transaction: Database, allianceId: string, redact:
       .where((row) => row.and({ allianceId, userId, clientId }))
       .execute();
   }
+}
+
+/** Any screenshot may show the name, and a reading may misspell it, so no unsaved scan is kept. */
+async function discardUnsavedScans(transaction: Database, allianceId: string): Promise<void> {
+  const batchUpdate = transaction.updateTable('scanBatches').where('allianceId', '=', allianceId);
+  // A reader stores its result only while the batch is still `processing`.
+  await batchUpdate.set({ status: 'failed' }).where('status', '=', 'processing').execute();
+  await batchUpdate.set({ image: null, result: null }).execute();
 }
 
 /** The log holds earlier versions of the erased records. A new epoch makes every phone replace its cache. */

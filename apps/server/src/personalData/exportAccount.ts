@@ -19,6 +19,12 @@ export function exportAccount(context: ServerContext, session: ActiveSession): P
         .where('id', '=', userId)
         .executeTakeFirstOrThrow();
       const devices = await listSignedInDevices({ ...context, database: transaction }, session);
+      const scans = await transaction
+        .selectFrom('scanBatches')
+        .select(['kind', 'status', 'startedAt'])
+        .where('createdBy', '=', userId)
+        .orderBy('startedAt')
+        .execute();
       const alliances: AllianceExport[] = [];
       for (const allianceId of await listAllianceIds(transaction, userId)) {
         const records = new BufferedStore(new PostgresRecordSource(transaction, allianceId));
@@ -28,6 +34,7 @@ export function exportAccount(context: ServerContext, session: ActiveSession): P
         exportedAt: context.clock.getCurrentTime(),
         account,
         devices: devices.map(({ name, signedInAt, lastUsedAt }) => ({ name, signedInAt, lastUsedAt })),
+        scans,
         alliances,
       };
     });

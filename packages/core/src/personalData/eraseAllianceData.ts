@@ -15,9 +15,10 @@ const ERASED_MEMBER_NAME = 'Former member';
 
 /**
  * Removes `userId` from the records of one alliance, or throws the `lastLeader` refusal.
- * Returns the function that removes the user's names from text outside the record store.
+ * Returns the function that removes the user's names from text outside the record store, or null when the user had no
+ * roster entry.
  */
-export async function eraseAllianceData(context: WriteContext, userId: string): Promise<Redact> {
+export async function eraseAllianceData(context: WriteContext, userId: string): Promise<Redact | null> {
   const { records } = context;
   const ownMembers = await listOwnMembers(records, userId);
   const erasedNames: string[] = [];
@@ -31,6 +32,7 @@ export async function eraseAllianceData(context: WriteContext, userId: string): 
   if (link?.joinRequestId) await removeJoinRequest(records, link.joinRequestId);
   for (const formerLink of await records.listBy(formerLinks, 'userId', userId)) records.delete(formerLinks, formerLink);
 
+  if (ownMembers.length === 0) return null;
   const keptNames = (await records.list(members)).map(({ name }) => name);
   const redact = createRedactor(erasedNames, keptNames);
   await redactTextFields(records, redact);

@@ -58,7 +58,6 @@ const TEXT_FIELDS: readonly TextField[] = [
  * are also ordinary words. A mention of one of `keptNames` stays, also when it contains or equals an erased name.
  */
 export function createRedactor(erasedNames: readonly string[], keptNames: readonly string[]): Redact {
-  if (erasedNames.length === 0) return (text) => text;
   const longestFirst = sortBy([...erasedNames, ...keptNames], (name) => -name.length);
   const alternatives = longestFirst.map((name) => escapeRegExp(name)).join('|');
   const pattern = new RegExp(`(?<!${WORD_CHARACTER})(?:${alternatives})(?!${WORD_CHARACTER})`, 'gu');

@@ -11,6 +11,7 @@ import { mutedCategories } from '../notifications/tables.ts';
 import { planAssignments } from '../plans/tables.ts';
 import type { RecordStore } from '../records/recordStore.ts';
 import type { StoredRecord, Table } from '../records/table.ts';
+import { scanCorrections } from '../scans/tables.ts';
 import { scores } from '../scores/tables.ts';
 import { busterDayMarks, shieldReminders, shields } from '../shields/tables.ts';
 import { rosterSlots, signups, standingAvailabilities } from '../storms/tables.ts';
@@ -47,17 +48,18 @@ export const PERSONAL_DATA_RULES: readonly PersonalDataRule[] = [
   defineRule(hivePins, 'exportAndDelete', 'memberId'),
   defineRule(kudosCounts, 'exportAndDelete', 'memberId'),
   defineRule(memberChanges, 'exportAndDelete', 'memberId'),
+  defineRule(memberMerges, 'exportAndDelete', 'memberId'),
   defineRule(mutedCategories, 'exportAndDelete', 'memberId'),
   defineRule(phaseAlerts, 'exportAndDelete', 'memberId'),
   defineRule(powerSnapshots, 'exportAndDelete', 'memberId'),
   defineRule(receivedKudos, 'exportAndDelete', 'memberId'),
+  defineRule(scanCorrections, 'exportAndDelete', 'memberId'),
   defineRule(shieldReminders, 'exportAndDelete', 'memberId'),
   defineRule(shields, 'exportAndDelete', 'memberId'),
   defineRule(signups, 'exportAndDelete', 'memberId'),
   defineRule(standingAvailabilities, 'exportAndDelete', 'memberId'),
   defineRule(timeOffPeriods, 'exportAndDelete', 'memberId'),
   defineRule(trainVotes, 'exportAndDelete', 'memberId'),
-  defineRule(memberMerges, 'exportAndDelete', 'memberId'),
 
   defineRule(activityEntries, 'exportAndKeep', 'actorId'),
   defineRule(announcements, 'exportAndKeep', 'authorId'),

@@ -24,6 +24,8 @@ export const AccountExportSchema = v.looseObject({
   exportedAt: v.string(),
   account: v.looseObject({ id: v.string(), email: v.string(), createdAt: v.string() }),
   devices: v.array(v.looseObject({ name: v.string(), signedInAt: v.string(), lastUsedAt: v.string() })),
+  /** The screenshots that the user uploaded, without their content. */
+  scans: v.array(v.looseObject({ kind: v.string(), status: v.string(), startedAt: v.string() })),
   /** The current or requested alliance, and each one that the user has left. */
   alliances: v.array(AllianceExportSchema),
 });
