@@ -21,9 +21,9 @@ test('keeps an erased alias that is now the name of another member', () => {
   expect(createRedactor(['Pim', 'Ash'], ['Ash'])('Ash covers Pim')).toBe('Ash covers …');
 });
 
-test('removes any name and never lengthens the text', () => {
+test('removes any name and never lengthens the text', async () => {
   const nameArbitrary = fc.string({ minLength: 1, maxLength: 20 }).filter((name) => name === name.trim());
-  fc.assert(
+  await fc.assert(
     fc.property(nameArbitrary, (name) => {
       const text = `${name}\n${name}`;
 
