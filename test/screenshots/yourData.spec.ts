@@ -36,6 +36,7 @@ test('password and devices', async ({ openPhone, server }) => {
   await phone.getField('Current password').fill(DEMO_PASSWORD);
   await phone.getButton('Save password').click();
   await expect(phone.getText('Password changed')).toBeVisible();
+  await expect(phone.getText('Password changed')).toBeHidden();
 
   await phone.setOffline(true);
   await phone.getButton('Signed-in devices').click();

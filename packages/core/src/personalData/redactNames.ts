@@ -46,9 +46,11 @@ const TEXT_FIELDS: readonly TextField[] = [
   defineTextField(pendingKudos, 'reason'),
   defineTextField(receivedKudos, 'reason'),
   defineTextField(savedPlans, 'briefing'),
+  defineTextField(savedPlans, 'name'),
   defineTextField(scheduledEvents, 'notes'),
   defineTextField(scheduledEvents, 'title'),
   defineTextField(stormMatches, 'briefing'),
+  defineTextField(territoryTargets, 'name'),
   defineTextField(territoryTargets, 'notes'),
   defineTextField(timeOffPeriods, 'reason'),
 ];
