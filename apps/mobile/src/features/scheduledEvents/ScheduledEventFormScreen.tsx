@@ -122,7 +122,7 @@ export const ScheduledEventFormScreen = observer(function ScheduledEventFormScre
           { value: null, label: t('scheduledEvents.form.none') },
           ...REMINDER_MINUTE_OPTIONS.map((value) => ({
             value,
-            label: t('scheduledEvents.form.minutes', { minutes: value }),
+            label: t('time.minutes', { minutes: value }),
           })),
         ]}
       />

@@ -37,7 +37,6 @@ export const scheduledEventsText = {
     repeatHint: 'It keeps its server time when your clocks change.',
     reminder: 'Reminder before the start',
     none: 'None',
-    minutes: '{{minutes}} min',
     notes: 'Notes',
     notesPlaceholder: 'Where to gather, what to bring',
   },
