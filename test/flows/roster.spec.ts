@@ -58,3 +58,25 @@ test('an officer replaces a starter who cannot make it in one tap', async ({ ope
   await expect(memberPhone.getText('You can’t make it')).toBeHidden();
   await expect(memberPhone.getText('20/20')).toBeVisible();
 });
+
+test('an officer enters a missing power from the proposal, which sorts again', async ({ server, openPhone }) => {
+  const matchId = await arrangeSignups(await getDemoUser(server, 'freeLeader'));
+  const phone = await openPhone('freeLeader', `/matches/${matchId}/auto-assign`);
+
+  await phone.getButton(/^25 Player01/).click();
+  await phone.getButton('Enter their power').click();
+  await phone.getField('Hero power').fill('900M');
+  await phone.getButton('Save', { exact: true }).click();
+
+  await expect(phone.getButton(/^1 Player01/)).toBeVisible();
+});
+
+test('a proposal names the rostered members whom it would remove', async ({ server, openPhone }) => {
+  const leader = await getDemoUser(server, 'freeLeader');
+  const matchId = await arrangeSignups(leader);
+  await leader.execute(setRosterRoles, { matchId, moves: [{ memberId: leader.memberId, role: 'starter' }] });
+
+  const phone = await openPhone('freeLeader', `/matches/${matchId}/auto-assign`);
+
+  await expect(phone.getText('Confirming takes Juniper off the roster.')).toBeVisible();
+});

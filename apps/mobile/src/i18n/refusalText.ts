@@ -118,6 +118,7 @@ export const refusalText = {
   deadlineAfterStart: 'Sign-ups must close before the match starts.',
   matchClosed: 'This match is closed. Reopen it to make changes.',
   matchExists: 'Team {{team}} already has this Storm that week.',
+  matchHasScores: 'This match has scores, so its start must stay in the past.',
   matchNotInReview: 'Results can be entered from an hour after the start.',
   matchStarted: 'This match has already started.',
   noPreviousMatch: 'There was no match last week to copy from.',

@@ -116,6 +116,7 @@ export const REFUSAL_CODES = [
   'deadlineAfterStart',
   'matchClosed',
   'matchExists',
+  'matchHasScores',
   'matchNotInReview',
   'matchStarted',
   'noPreviousMatch',

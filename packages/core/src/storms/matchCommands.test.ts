@@ -3,7 +3,7 @@ import { allianceProfiles } from '../alliance/tables.ts';
 import { TestAlliance } from '../testing/TestAlliance.ts';
 import { cancelMatch, createMatch, openSignups, rescheduleMatch, setBriefing } from './matchCommands.ts';
 import { getMatchState } from './matchState.ts';
-import { closeMatch, reopenMatch } from './resultCommands.ts';
+import { closeMatch, reopenMatch, setMatchScores } from './resultCommands.ts';
 import { confirmRoster, setRosterRoles } from './rosterCommands.ts';
 import { getDefaultSignupDeadline, suggestNextMatch } from './schedule.ts';
 import { setAvailability } from './signupCommands.ts';
@@ -142,6 +142,19 @@ describe('scheduling', () => {
     });
 
     expect(alliance.view.list(signups)).toMatchObject([{ week: '2027-01-18' }]);
+  });
+
+  test('refuses to move a match with scores into the future', async () => {
+    const alliance = new TestAlliance();
+    const { id: matchId } = await alliance.addMatch({ startsAt: '2027-01-08T20:00:00.000Z' });
+    await alliance.execute(setMatchScores, {
+      matchId,
+      entries: [{ memberId: alliance.leader.id, category: 'total', value: 1 }],
+    });
+
+    await expect(
+      alliance.execute(rescheduleMatch, { matchId, team: 'A', startsAt: START, signupClosesAt: START }),
+    ).rejects.toMatchObject({ code: 'matchHasScores' });
   });
 
   test('deletes the sign-ups and roster with a cancelled match', async () => {

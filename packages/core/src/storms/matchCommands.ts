@@ -5,9 +5,11 @@ import { MAX_BRIEFING_LENGTH } from '../game/storms.ts';
 import { requireOfficer } from '../members/ranks.ts';
 import { defineCommand } from '../records/command.ts';
 import { IdSchema } from '../records/id.ts';
+import { Refusal } from '../records/refusal.ts';
+import { scores } from '../scores/tables.ts';
 import { createTextSchema } from '../text/textSchema.ts';
 import { getGameWeek } from '../time/gameTime.ts';
-import { areSignupsOpen, requireUnclosedMatch, requireUpcomingMatch } from './matchState.ts';
+import { areSignupsOpen, getMatchState, requireUnclosedMatch, requireUpcomingMatch } from './matchState.ts';
 import {
   deleteMatch,
   MatchScheduleSchema,
@@ -40,6 +42,8 @@ export const rescheduleMatch = defineCommand({
     requireUnclosedMatch(previousMatch);
     const { resetTime } = await records.getOrThrow(allianceProfiles, {});
     const match = { ...previousMatch, ...schedule, week: getGameWeek(schedule.startsAt, resetTime) };
+    const hasScores = (await records.listBy(scores, 'eventId', matchId)).length > 0;
+    if (hasScores && getMatchState(match, currentTime) !== 'review') throw new Refusal('matchHasScores');
     await putScheduledMatch(records, match);
     if (match.week !== previousMatch.week) {
       await updateChildWeeks(records, match);

@@ -7,7 +7,7 @@ import {
 } from '@alliance/core/storms/autoAssign';
 import { applyRosterProposal } from '@alliance/core/storms/rosterCommands';
 import { listSlots, ROLES_BY_GROUP } from '@alliance/core/storms/rosterGroups';
-import { listRosterCandidates } from '@alliance/core/storms/rosterQueries';
+import { getRosterGroups, listRosterCandidates } from '@alliance/core/storms/rosterQueries';
 import type { RosterRole, StormMatch } from '@alliance/core/storms/tables';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { AllianceStore } from '../../sync/AllianceStore.ts';
@@ -46,6 +46,15 @@ export class ProposalEditor implements RosterEditor {
     const listByRole = (role: RosterRole | null): RosterCandidate[] =>
       sortedCandidates.filter(({ member }) => (editedRoles.get(member.id) ?? null) === role);
     return { starters: listByRole('starter'), substitutes: listByRole('sub'), unassigned: listByRole(null) };
+  }
+
+  /** The names of those on the stored roster whom `confirm` would remove, such as a member added without a sign-up. */
+  get removedNames(): string[] {
+    const proposedIds = new Set(listSlots(this.groups).map((slot) => slot.memberId));
+    const { starters, substitutes } = getRosterGroups(this.alliance.view, this.match);
+    return [...starters, ...substitutes]
+      .filter(({ member }) => !proposedIds.has(member.id))
+      .map(({ member }) => member.name);
   }
 
   /** Proposes afresh, without the officer's moves. */

@@ -61,6 +61,13 @@ export const ProposalScreen = observer(function ProposalScreen({ match }: MatchP
   const summary = (
     <>
       <RosterFigures editor={editor} />
+      {editor.removedNames.length > 0 && (
+        <Banner
+          icon={UserX}
+          color="danger"
+          message={t('roster.proposal.removed', { names: editor.removedNames.join(', ') })}
+        />
+      )}
       {noPowerCount > 0 && (
         <Banner icon={TriangleAlert} color="accent" message={t('roster.noPowerWarning', { count: noPowerCount })} />
       )}

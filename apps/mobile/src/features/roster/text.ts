@@ -17,7 +17,11 @@ export const rosterText = {
   confirm: 'Confirm roster',
   confirmed: 'Roster confirmed',
   basis: 'Sort by',
-  proposal: { title: 'Proposed roster', subtitle: 'Nothing changes until you confirm' },
+  proposal: {
+    title: 'Proposed roster',
+    subtitle: 'Nothing changes until you confirm',
+    removed: 'Confirming takes {{names}} off the roster.',
+  },
   noCandidates: {
     title: 'Nobody is available yet',
     message: 'Collect answers on the Sign-ups tab, or enter them for your members.',
