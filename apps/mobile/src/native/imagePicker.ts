@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import CropPicker from 'react-native-image-crop-picker';
 import * as v from 'valibot';
 import type { ImagePicker, ImagePickResult } from '../services.ts';
@@ -28,8 +28,9 @@ async function pickImages(maxCount: number): Promise<string[]> {
 
 async function pickCroppedImage(): Promise<string[]> {
   const { path, width, height } = await CropPicker.openPicker(PHOTO_OPTIONS);
-  // The cropper scales its output to `width` and `height`, which default to 200 pixels.
-  const image = await CropPicker.openCropper({ ...PHOTO_OPTIONS, path, width, height, freeStyleCropEnabled: true });
+  // iOS fits the crop into `width` and `height`, which default to 200 pixels. Android would stretch it to that size.
+  const size = Platform.OS === 'ios' ? { width, height } : {};
+  const image = await CropPicker.openCropper({ ...PHOTO_OPTIONS, ...size, path, freeStyleCropEnabled: true });
   return [toUri(image.path)];
 }
 
