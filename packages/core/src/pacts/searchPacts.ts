@@ -6,7 +6,7 @@ import type { Pact } from './tables.ts';
 
 /**
  * The answer to "may I hit this tag?". Only `ended` and `noPact` mean yes.
- * - `similar`: an active pact has a look-alike tag, a longer tag or a matching name.
+ * - `similar`: an active pact has a look-alike tag, a longer tag, a matching name or the same tag on another server.
  * - `notTag`: the query cannot be a tag and matches no active pact.
  */
 export type PactVerdict = 'protected' | 'ownAlliance' | 'similar' | 'notTag' | 'ended' | 'noPact';
@@ -70,6 +70,9 @@ export function searchPacts(
   if (protectingPact) return createResult('protected', protectingPact);
   if (isSameTag(ownAlliance) && isOnServer(ownAlliance)) return createResult('ownAlliance');
   if (activeMatches.length > 0) return createResult('similar', activeMatches[0]);
+  // The number may be half typed, or a position copied from a ranking.
+  const otherServerPact = matches.find((pact) => pact.status === 'active' && isSameTag(pact));
+  if (otherServerPact) return createResult('similar', otherServerPact);
   if (!TAG_PATTERN.test(tag)) return createResult('notTag');
   const endedPact = matchesOnServer.find(isSameTag);
   return endedPact ? createResult('ended', endedPact) : createResult('noPact');

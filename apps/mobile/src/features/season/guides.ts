@@ -142,7 +142,7 @@ export const SEASON_GUIDES: Record<Season, SeasonGuide> = {
         headline: 'Turn the lights on',
         points: [
           'Start the Optoelectronic Lab and every Quartz Workshop.',
-          'Power the Lighthouse. Light lifts the darkness penalties and adds resistance.',
+          'Get the Lighthouse running early, since a base left in the dark is weaker.',
           'The alliance builds its Alliance Center. Tactics Cards and Lucius’s weapon arrive.',
           'Level 1 and 2 cities open on Wednesday and Saturday at 12:00 server time.',
         ],
@@ -191,7 +191,7 @@ export const SEASON_GUIDES: Record<Season, SeasonGuide> = {
       },
       8: {
         headline: 'Settlement',
-        points: ['Copper production stops, and rewards are assigned by rank.'],
+        points: ['Cities yield no more Copper, and your final rank sets the rewards.'],
       },
     },
     topics: [
@@ -206,7 +206,10 @@ export const SEASON_GUIDES: Record<Season, SeasonGuide> = {
             title: 'Quartz Workshops',
             text: 'Four, or five with the weekly pass. They make Quartz, and upgrades cost Stone.',
           },
-          { title: 'Lighthouse and generators', text: 'Light removes the darkness penalties and adds resistance.' },
+          {
+            title: 'Lighthouse and generators',
+            text: 'Keep your base lit: in the dark you take penalties and have less resistance.',
+          },
           { title: 'Alliance Center', text: 'With its warehouses, it’s what attackers come for in Copper Conquest.' },
         ],
       },
