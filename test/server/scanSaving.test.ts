@@ -128,6 +128,33 @@ test('keeps a later edit when the review is saved again', async () => {
   expect(await listSavedPower()).toEqual([5]);
 });
 
+test('refuses a saved review that is sent again with another value', async () => {
+  const { batchId } = await uploadName('Kestrel');
+  await sendSave(createSaveBody([batchId]));
+
+  const editedBody = createDecidedBody(batchId, { action: 'match', memberId: leader.memberId, value: 5 });
+
+  expect(await sendSave(editedBody)).toBe('scanNotInReview');
+  expect(await listSavedPower()).toEqual([48_300_000]);
+});
+
+test('keeps power that is newer than the upload of a participants scan', async () => {
+  const eventId = await addMatch(leader, { type: 'canyon', startsAt: '2027-01-14T14:00:00.000Z' });
+  scanReader.queueRows([{ name: 'Kestrel', value: 70, label: 'totalPower' }]);
+  const { batchId } = await uploadScan(leader, 'participants');
+  server.clock.setTime('2027-01-13T10:00:00.000Z');
+  const entries = [{ memberId: leader.memberId, basis: 'total', value: 90 } as const];
+  await leader.execute(setPower, { date: '2027-01-12', entries });
+
+  expect(await sendSave(createSaveBody([batchId], { target: { kind: 'participants', eventId } }))).toBeNull();
+
+  const records = server.getRecords(leader.allianceId);
+  expect(await records.list(members)).toMatchObject([{ totalPower: 90 }]);
+  expect(await records.list(powerSnapshots)).toContainEqual(
+    expect.objectContaining({ date: '2027-01-11', totalPower: 70 }),
+  );
+});
+
 test('matches a corrected name in the next scan', async () => {
   const memberId = await addRosterEntry(leader, 'Мирон');
   await sendSave(createDecidedBody((await uploadName('Mupoh77')).batchId, { action: 'match', memberId, value: 1 }));

@@ -97,7 +97,8 @@ export const refusalText = {
   scanNoOutcome: 'No scores here. Take the screenshot at the top of the results mail.',
   scanNotConfirmed: 'Check every highlighted row, then confirm the review.',
   scanNotImage: 'This isn’t a readable PNG, JPEG or WebP picture.',
-  scanNotInReview: 'Some of these screenshots were saved already. Discard this scan and start again.',
+  scanNotInReview:
+    'Some of these screenshots were saved already, so your changes since then weren’t. Discard this scan and start again.',
   scanTimedOut: 'Reading took too long. No scan was used.',
   scanTooLarge: 'This picture is larger than {{megabytes}} MB or {{megapixels}} megapixels.',
 

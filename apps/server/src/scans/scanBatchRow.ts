@@ -15,4 +15,6 @@ export interface ScanBatchRow {
   startedAt: Timestamp;
   image: Buffer | null;
   result: ColumnType<ScanResult | null, string | null, string | null>;
+  /** The SHA-256 of the request that saved the batch. */
+  saveDigest: string | null;
 }

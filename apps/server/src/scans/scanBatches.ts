@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { requirePro } from '@alliance/core/alliance/profile';
 import { allianceProfiles } from '@alliance/core/alliance/tables';
 import { requireOfficer } from '@alliance/core/members/ranks';
@@ -57,8 +58,9 @@ export async function countUsedScans(database: Database, allianceId: string, cur
   return usedCount;
 }
 
-/** Saves a confirmed review and deletes its images. Repeating the request changes nothing. */
+/** Saves a confirmed review and deletes its images. An identical request succeeds again and changes nothing. */
 export function saveBatches(server: ServerContext, caller: Caller, input: SaveReviewInput): Promise<void> {
+  const saveDigest = createHash('sha256').update(JSON.stringify(input)).digest('hex');
   return writeAllianceAsMember(
     server,
     caller,
@@ -66,23 +68,23 @@ export function saveBatches(server: ServerContext, caller: Caller, input: SaveRe
       await requireScanAccess(context);
       const batchIds = [...new Set(input.batchIds)];
       const batches = await selectBatches(transaction, caller.allianceId, context.currentTime)
-        .select(['id', 'kind', 'status', 'result'])
+        .select(['id', 'kind', 'status', 'result', 'startedAt', 'saveDigest'])
         .where('id', 'in', batchIds)
         .execute();
       if (batches.length < batchIds.length) throw new Refusal('scanExpired');
-      if (batches.every(({ status }) => status === 'saved')) return;
+      if (batches.every((batch) => batch.saveDigest === saveDigest)) return;
 
       // The order of the images decides how rows merge, so it must be the phone's.
       const results = batchIds.map((batchId) => {
         const batch = batches.find(({ id }) => id === batchId);
         if (batch?.status !== 'review' || batch.kind !== input.target.kind) throw new Refusal('scanNotInReview');
         if (!batch.result) throw new Refusal('scanExpired');
-        return batch.result;
+        return { ...batch.result, uploadedAt: batch.startedAt };
       });
       await saveReview(context, results, input);
       await transaction
         .updateTable('scanBatches')
-        .set({ status: 'saved', image: null, result: null })
+        .set({ status: 'saved', saveDigest, image: null, result: null })
         .where('allianceId', '=', caller.allianceId)
         .where('id', 'in', batchIds)
         .execute();

@@ -40,6 +40,12 @@ test('lowers the confidence of an unmatched row', () => {
   expect(matchScanRows([createRow({ name: 'Pim' })], roster)).toMatchObject([{ memberId: null, confidence: 0.3 }]);
 });
 
+test("keeps the reader's confidence of an unmatched row", () => {
+  expect(matchScanRows([createRow({ name: 'Pim', confidence: 0.4 })], roster)).toMatchObject([
+    { readingConfidence: 0.4 },
+  ]);
+});
+
 test('gives a member to the exact row when a similar row competes', () => {
   const rows = [createRow({ name: 'Nightkestrol', value: 200 }), createRow({})];
 

@@ -5,6 +5,8 @@ import { ScanRowSchema, type ScanRow } from './reading.ts';
 /** A row whose `confidence` covers name, match and value. An unmatched row is always below the threshold. */
 export const MatchedScanRowSchema = v.object({
   ...ScanRowSchema.entries,
+  /** The reader's `confidence`, before the match lowered it. */
+  readingConfidence: ScanRowSchema.entries.confidence,
   memberId: v.nullable(v.string()),
   suggestedMemberIds: v.array(v.string()),
   isOtherAlliance: v.boolean(),
@@ -17,6 +19,7 @@ export function matchScanRows(rows: readonly ScanRow[], roster: ScanRoster): Mat
   const entries = rows.map((row) => ({ row, match: matchName(row) }));
 
   return entries.map(({ row, match }) => {
+    const fields = { ...row, ...match, readingConfidence: row.confidence };
     // A member can repeat only with the same value (the pinned row) or under another label (an MVP).
     const conflicts = entries.filter(
       (other) =>
@@ -26,10 +29,10 @@ export function matchScanRows(rows: readonly ScanRow[], roster: ScanRoster): Mat
         other.row.value !== row.value,
     );
     if (conflicts.some((other) => other.match.confidence > match.confidence)) {
-      return { ...row, ...match, memberId: null, confidence: Math.min(row.confidence, MATCH_CONFIDENCES.unmatched) };
+      return { ...fields, memberId: null, confidence: Math.min(row.confidence, MATCH_CONFIDENCES.unmatched) };
     }
     const isContested = conflicts.some((other) => other.match.confidence === match.confidence);
     const maxConfidence = isContested ? MATCH_CONFIDENCES.uncertain : 1;
-    return { ...row, ...match, confidence: Math.min(row.confidence, match.confidence, maxConfidence) };
+    return { ...fields, confidence: Math.min(row.confidence, match.confidence, maxConfidence) };
   });
 }

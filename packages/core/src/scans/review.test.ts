@@ -4,13 +4,20 @@ import { createScanResult } from '../testing/scanRows.ts';
 import type { MatchedScanRow } from './matchScanRows.ts';
 import { mergeRows } from './mergeRows.ts';
 import type { ScanKind } from './reading.ts';
-import { createReview, EMPTY_CHOICES, listSuggestedMemberIds, type Review, type ReviewChoices } from './review.ts';
+import {
+  createReview,
+  EMPTY_CHOICES,
+  listAddableRows,
+  listSuggestedMemberIds,
+  type Review,
+  type ReviewChoices,
+} from './review.ts';
 
 const MEMBER_IDS = range(40).map((index) => `member${index}`);
 
 function reviewRows(rows: Partial<MatchedScanRow>[], choices?: Partial<ReviewChoices>, kind?: ScanKind): Review {
   const mergedRows = mergeRows([createScanResult('batch', rows)]);
-  return createReview(kind ?? 'battle', mergedRows, { ...EMPTY_CHOICES, ...choices }, new Set(MEMBER_IDS));
+  return createReview({ kind: kind ?? 'battle' }, mergedRows, { ...EMPTY_CHOICES, ...choices }, new Set(MEMBER_IDS));
 }
 
 test.each([
@@ -48,10 +55,13 @@ test('blocks a review in which every row is skipped', () => {
 });
 
 test.each([
-  [false, 'otherBoard'],
-  [true, null],
-])('with isBoardConfirmed %s, an Assist image in a Battle scan gives the blocker %s', (isBoardConfirmed, blocker) => {
-  expect(reviewRows([{ memberId: 'member0', label: 'assist' }], { isBoardConfirmed }).blocker).toBe(blocker);
+  [[], 'otherBoard'],
+  [['earlierBatch'], 'otherBoard'],
+  [['batch'], null],
+])('with the batches %j confirmed, an Assist image in a Battle scan gives the blocker %s', (batchIds, blocker) => {
+  const review = reviewRows([{ memberId: 'member0', label: 'assist' }], { boardConfirmedBatchIds: batchIds });
+
+  expect(review.blocker).toBe(blocker);
 });
 
 test('blocks a participant row without a label until the basis is chosen', () => {
@@ -75,4 +85,12 @@ test('fills the roster in list order around the roles that the officer set', () 
     null,
     'starter',
   ]);
+});
+
+test.each([
+  [{ readingConfidence: 0.6 }, 1],
+  [{ readingConfidence: 0.59 }, 0],
+  [{ suggestedMemberIds: ['member0', 'member1'] }, 0],
+])('lists the unmatched row %o as addable %i times', (row, expectedCount) => {
+  expect(listAddableRows(reviewRows([{ ...row, confidence: 0.3 }], {}, 'members'))).toHaveLength(expectedCount);
 });

@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy.js';
 import * as v from 'valibot';
+import type { RecordMetric } from '../contributions/tables.ts';
 import { MAX_STARTER_COUNT, MAX_SUBSTITUTE_COUNT } from '../game/storms.ts';
 import { getNameKey, MemberNameSchema } from '../members/names.ts';
 import { PowerBasisSchema, type PowerBasis } from '../members/power.ts';
@@ -26,8 +27,8 @@ export const ReviewChoicesSchema = v.object({
   basis: v.nullable(PowerBasisSchema),
   savesRoster: v.boolean(),
   roles: v.record(v.string(), v.nullable(RosterRoleSchema)),
-  /** The images show the requested board, although the reader saw another tab selected. */
-  isBoardConfirmed: v.boolean(),
+  /** The images that show the requested board, even if the reader saw another tab selected. */
+  boardConfirmedBatchIds: v.array(IdSchema),
 });
 export type ReviewChoices = v.InferOutput<typeof ReviewChoicesSchema>;
 
@@ -36,8 +37,14 @@ export const EMPTY_CHOICES: ReviewChoices = {
   basis: null,
   savesRoster: false,
   roles: {},
-  isBoardConfirmed: false,
+  boardConfirmedBatchIds: [],
 };
+
+/** The fields of a `ScanTarget` that a review depends on. */
+export interface ReviewTarget {
+  readonly kind: ScanKind;
+  readonly metric?: RecordMetric;
+}
 
 export type RowProblem = 'unmatched' | 'uncertain' | 'unreadableValue' | 'duplicate';
 
@@ -57,7 +64,7 @@ export interface Review {
   /** The Canyon board that the images show instead of the requested one. */
   readonly otherBoard: v.InferOutput<typeof BoardKindSchema> | null;
   /** The first reason why the review cannot be confirmed. */
-  readonly blocker: 'otherBoard' | 'rows' | 'basis' | 'empty' | null;
+  readonly blocker: 'otherBoard' | 'rows' | 'otherPower' | 'basis' | 'empty' | null;
 }
 
 /** A choice stays with its line when a later image becomes the line's most confident reading. */
@@ -113,26 +120,33 @@ function assignRoles(rows: readonly ReviewRow[], choices: ReviewChoices): Review
   return rows.map((row) => ({ ...row, role: rolesByMemberId.get(row.entry?.memberId ?? '') ?? null }));
 }
 
-function findOtherBoard(kind: ScanKind, rows: readonly ReviewRow[]): Review['otherBoard'] {
+function findOtherBoard(kind: ScanKind, rows: readonly ReviewRow[], choices: ReviewChoices): Review['otherBoard'] {
   if (!v.is(BoardKindSchema, kind)) return null;
-  const labels = rows.map(({ reading }) => reading.label);
+  const labels = rows
+    .filter(({ reading }) => !choices.boardConfirmedBatchIds.includes(reading.batchId))
+    .map(({ reading }) => reading.label);
   return BoardKindSchema.options.find((board) => board !== kind && labels.includes(board)) ?? null;
 }
 
-function findBlocker(kind: ScanKind, rows: readonly ReviewRow[]): Review['blocker'] {
+function hasOtherPowerLabel({ label }: MergedRow, metric: RecordMetric): boolean {
+  return (label === 'totalPower' || label === 'heroPower') && label !== metric;
+}
+
+function findBlocker({ kind, metric }: ReviewTarget, rows: readonly ReviewRow[]): Review['blocker'] {
   if (rows.some(({ problem }) => problem !== null)) return 'rows';
+  if (metric && rows.some(({ entry, reading }) => entry && hasOtherPowerLabel(reading, metric))) return 'otherPower';
   if (kind === 'participants' && rows.some(({ entry, basis }) => entry && basis === null)) return 'basis';
   return rows.some(({ entry }) => entry !== null) ? null : 'empty';
 }
 
 /** Applies `choices` to `mergedRows`. The phone shows the result, and the server computes it again before saving. */
 export function createReview(
-  kind: ScanKind,
+  target: ReviewTarget,
   mergedRows: readonly MergedRow[],
   choices: ReviewChoices,
   activeMemberIds: ReadonlySet<string>,
 ): Review {
-  const isParticipantList = kind === 'participants';
+  const isParticipantList = target.kind === 'participants';
   const checkedRows = flagDuplicates(
     mergedRows.map((reading) => {
       const decision = findChoice(choices.decisions, reading);
@@ -146,8 +160,8 @@ export function createReview(
     }),
   );
   const rows = isParticipantList && choices.savesRoster ? assignRoles(checkedRows, choices) : checkedRows;
-  const otherBoard = choices.isBoardConfirmed ? null : findOtherBoard(kind, rows);
-  return { rows, otherBoard, blocker: otherBoard ? 'otherBoard' : findBlocker(kind, rows) };
+  const otherBoard = findOtherBoard(target.kind, rows, choices);
+  return { rows, otherBoard, blocker: otherBoard ? 'otherBoard' : findBlocker(target, rows) };
 }
 
 /** Returns `choicesByKey` with `choice` for every reading of `row`, so that it outlasts the removal of an image. */
@@ -166,13 +180,19 @@ export function listSuggestedMemberIds(review: Review, { reading, basis }: Revie
   return [...memberIds].filter((memberId) => !takenIds.includes(memberId));
 }
 
-/** Returns the unmatched rows whose name and value can be added as a new member as they were read. */
+/** Returns the unmatched rows that were read clearly and resemble no member, so they can be added as they were read. */
 export function listAddableRows(review: Review): { reading: MergedRow; name: string; value: number }[] {
   return review.rows.flatMap(({ reading, problem }) => {
+    if (reading.readingConfidence < CONFIDENCE_THRESHOLD || reading.suggestedMemberIds.length > 0) return [];
     const name = v.safeParse(MemberNameSchema, reading.name);
     const { value } = reading;
     return problem === 'unmatched' && name.success && value !== null ? { reading, name: name.output, value } : [];
   });
+}
+
+/** Returns the one of `formerMembers` that adding `name` restores. An alias may be another player's name by now. */
+export function findReturningMember(formerMembers: readonly Member[], name: string): Member | undefined {
+  return formerMembers.find((member) => getNameKey(member.name) === getNameKey(name));
 }
 
 /** Returns the `activeMembers` that no row shows. A skipped row still shows the member that it was matched to. */

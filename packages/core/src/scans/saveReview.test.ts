@@ -33,7 +33,8 @@ function saveRows(
 ): Promise<void> {
   const input = { batchIds: ['batch'], target, choices: { ...EMPTY_CHOICES, ...choices }, outcome, isConfirmed: true };
   const actor = { memberId: alliance.leader.id, rank: alliance.leader.rank };
-  return alliance.write((context) => saveReview({ ...context, actor }, [createScanResult('batch', rows)], input));
+  const result = { ...createScanResult('batch', rows), uploadedAt: alliance.currentTime };
+  return alliance.write((context) => saveReview({ ...context, actor }, [result], input));
 }
 
 async function addPlayedCanyon(): Promise<StormMatch> {
@@ -97,6 +98,23 @@ test.each([
   expect(getMetricValue(alliance.view, orla.id, period)).toBe(48_300);
 });
 
+test.each([
+  ['totalPower', 'heroPower'],
+  ['heroPower', 'totalPower'],
+] as const)('refuses to save a row labelled %s as %s', async (label, metric) => {
+  const saving = saveRows({ kind: 'power', metric, date: '2027-01-11' }, [{ memberId: orla.id, label }]);
+
+  await expect(saving).rejects.toMatchObject({ code: 'scanNotConfirmed' });
+});
+
+test('saves a power row whose label is the chosen metric', async () => {
+  const target = { kind: 'power', metric: 'heroPower', date: '2027-01-11' } as const;
+
+  await saveRows(target, [{ memberId: orla.id, value: 90, label: 'heroPower' }]);
+
+  expect(alliance.getMember(orla.id)).toMatchObject({ heroPower: 90 });
+});
+
 test('saves participants as sign-ups and power by its label, without a roster', async () => {
   const { id } = await alliance.addMatch();
 
@@ -148,6 +166,17 @@ test('gives a returning player their former entry', async () => {
   ]);
 });
 
+test("does not restore a former member whose alias is the new member's name", async () => {
+  const formerMember = alliance.addMember({ name: 'Vesna', aliases: ['Tove'], status: 'left' });
+  const memberId = alliance.createId();
+  const decisions = { 'batch:0': { action: 'add', memberId, name: 'Tove', value: 70 } } as const;
+
+  await saveRows(MEMBERS_TARGET, [{ name: 'Tove' }], { decisions });
+
+  expect(alliance.getMember(formerMember.id)).toEqual(formerMember);
+  expect(alliance.getMember(memberId)).toMatchObject({ name: 'Tove', totalPower: 70 });
+});
+
 test('only offers a member who was not seen for removal, and changes no rank', async () => {
   const rows = [{ memberId: orla.id }];
 
@@ -155,7 +184,7 @@ test('only offers a member who was not seen for removal, and changes no rank', a
 
   const activeMembers = listActiveMembers(alliance.view);
   const mergedRows = mergeRows([createScanResult('batch', rows)]);
-  const review = createReview('members', mergedRows, EMPTY_CHOICES, new Set([orla.id]));
+  const review = createReview(MEMBERS_TARGET, mergedRows, EMPTY_CHOICES, new Set([orla.id]));
   expect(activeMembers.map(({ rank }) => rank)).toEqual(['R5', 'R3']);
   expect(listUnseenMembers(review, activeMembers)).toEqual([alliance.leader]);
 });

@@ -6,7 +6,6 @@ import type { MetricPeriod } from '../contributions/metrics.ts';
 import { putExerciseScores } from '../exercises/exerciseWrites.ts';
 import { exercises } from '../exercises/tables.ts';
 import { addMember, restoreMember } from '../members/memberCommands.ts';
-import { findMemberByName } from '../members/names.ts';
 import { setPower } from '../members/powerCommands.ts';
 import { requireOfficer } from '../members/ranks.ts';
 import { members } from '../members/tables.ts';
@@ -21,10 +20,11 @@ import { setAvailability } from '../storms/signupCommands.ts';
 import { MatchResultSchema, rosterSlots, signups, stormMatches } from '../storms/tables.ts';
 import { getWeekdayIndex, getWeekStart } from '../time/calendar.ts';
 import { getGameDay } from '../time/gameTime.ts';
+import type { Timestamp } from '../time/timestamp.ts';
 import { MAX_REVIEW_IMAGE_COUNT, type ScanResult } from './batch.ts';
 import { mergeRows } from './mergeRows.ts';
 import { getFoldedKey } from './nameFolding.ts';
-import { createReview, ReviewChoicesSchema, type ReviewRow, type RowEntry } from './review.ts';
+import { createReview, findReturningMember, ReviewChoicesSchema, type ReviewRow, type RowEntry } from './review.ts';
 import { scanCorrections } from './tables.ts';
 import { ScanTargetSchema, type ScanTarget } from './target.ts';
 
@@ -46,6 +46,10 @@ export const SaveReviewSchema = v.object({
 });
 export type SaveReviewInput = v.InferOutput<typeof SaveReviewSchema>;
 
+export interface UploadedResult extends ScanResult {
+  readonly uploadedAt: Timestamp;
+}
+
 interface SavedRow extends ReviewRow {
   readonly memberId: string;
   readonly value: number;
@@ -54,7 +58,7 @@ interface SavedRow extends ReviewRow {
 /** Writes a confirmed review of `results`, or refuses it while a row or a question is open. */
 export async function saveReview(
   context: CommandContext,
-  results: readonly ScanResult[],
+  results: readonly UploadedResult[],
   { target, choices, outcome, isConfirmed }: SaveReviewInput,
 ): Promise<void> {
   const { records, actor, currentTime } = context;
@@ -70,7 +74,7 @@ export async function saveReview(
   }
 
   const activeMemberIds = new Set((await records.listBy(members, 'status', 'active')).map(({ id }) => id));
-  const review = createReview(target.kind, mergeRows(results), choices, activeMemberIds);
+  const review = createReview(target, mergeRows(results), choices, activeMemberIds);
   if (review.blocker) throw new Refusal('scanNotConfirmed');
   const savedRows: SavedRow[] = [];
   for (const row of review.rows) {
@@ -79,7 +83,7 @@ export async function saveReview(
     if (row.isDecided) await putCorrection(context, row.reading.name, memberId);
     savedRows.push({ ...row, memberId, value: row.entry.value });
   }
-  await putValues(context, target, savedRows);
+  await putValues(context, target, savedRows, results);
   if (target.kind === 'participants' && choices.savesRoster) await putRoster(context, target.eventId, savedRows);
 }
 
@@ -87,7 +91,7 @@ export async function saveReview(
 async function resolveMemberId(context: CommandContext, entry: RowEntry): Promise<string> {
   if (entry.action === 'match') return entry.memberId;
   const { memberId, name } = entry;
-  const formerMember = findMemberByName(await context.records.listBy(members, 'status', 'left'), name);
+  const formerMember = findReturningMember(await context.records.listBy(members, 'status', 'left'), name);
   if (formerMember) await restoreMember.execute(context, { memberId: formerMember.id, name });
   else await addMember.execute(context, { memberId, name, rank: 'R1' });
   return formerMember?.id ?? memberId;
@@ -107,11 +111,16 @@ async function putCorrection(context: WriteContext, scannedName: string, memberI
   records.put(scanCorrections, { scannedName, memberId, correctedAt: currentTime });
 }
 
-async function putValues(context: CommandContext, target: ScanTarget, rows: readonly SavedRow[]): Promise<void> {
+async function putValues(
+  context: CommandContext,
+  target: ScanTarget,
+  rows: readonly SavedRow[],
+  results: readonly UploadedResult[],
+): Promise<void> {
   const { records } = context;
   if (!('eventId' in target)) return putPeriodValues(context, target, rows);
   const { kind, eventId } = target;
-  if (kind === 'participants') return putParticipants(context, eventId, rows);
+  if (kind === 'participants') return putParticipants(context, eventId, rows, results);
   if (kind === 'resultsMail') throw new Error('putValues was called with kind resultsMail, which has no rows');
   const category = kind === 'exercise' ? 'damage' : kind;
   const entries = rows.map(({ memberId, value }) => ({ memberId, category, value }) as const);
@@ -135,13 +144,21 @@ function putPeriodValues(
   return setPower.execute(context, { date, entries: rows.map(({ memberId, value }) => ({ memberId, basis, value })) });
 }
 
-async function putParticipants(context: CommandContext, matchId: string, rows: readonly SavedRow[]): Promise<void> {
-  const { records, currentTime } = context;
+async function putParticipants(
+  context: CommandContext,
+  matchId: string,
+  rows: readonly SavedRow[],
+  results: readonly UploadedResult[],
+): Promise<void> {
+  const { records } = context;
   const { resetTime } = await records.getOrThrow(allianceProfiles, {});
-  await setPower.execute(context, {
-    date: getGameDay(currentTime, resetTime),
-    entries: rows.map(({ memberId, basis, value }) => ({ memberId, basis, value })),
-  });
+  // Power is dated by its image, so that a review that is saved days later does not replace newer power.
+  for (const { batchId, uploadedAt } of results) {
+    const entries = rows
+      .filter(({ reading }) => reading.batchId === batchId)
+      .map(({ memberId, basis, value }) => ({ memberId, basis, value }));
+    await setPower.execute(context, { date: getGameDay(uploadedAt, resetTime), entries });
+  }
   for (const { memberId } of rows) {
     // A member's own "Can't make it" is newer than the game's list, which locks before the match.
     const signup = await records.get(signups, { matchId, memberId });

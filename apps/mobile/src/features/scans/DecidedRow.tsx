@@ -1,6 +1,6 @@
 import { members } from '@alliance/core/members/tables';
 import { formatAmount } from '@alliance/core/numbers/formatAmount';
-import type { ReviewRow } from '@alliance/core/scans/review';
+import { findReturningMember, type ReviewRow } from '@alliance/core/scans/review';
 import { getStoredValue } from '@alliance/core/scans/target';
 import { t } from 'i18next';
 import Check from 'lucide-react-native/icons/check';
@@ -42,8 +42,10 @@ export const DecidedRow = observer(function DecidedRow({ draft, row, onPress }: 
   const member = view.get(members, { id: entry.memberId });
   const storedValue = member ? getStoredValue(view, draft.state.target, member, basis) : null;
   const isChanged = storedValue !== null && storedValue !== entry.value;
+  const isReturning =
+    entry.action === 'add' && findReturningMember(view.listBy(members, 'status', 'left'), entry.name) !== undefined;
   const notes = [
-    entry.action === 'add' && t('scans.review.addNew'),
+    entry.action === 'add' && t(isReturning ? 'scans.review.returningMember' : 'scans.review.addNew'),
     role && t(`scans.review.roles.${role}`),
     basis && t(`scans.review.bases.${basis}`),
   ];

@@ -56,6 +56,9 @@ export const ReviewHeader = observer(function ReviewHeader({ draft, picker }: Sc
         </Text>
       </Column>
       <OtherBoardBanner draft={draft} />
+      {review.blocker === 'otherPower' && (
+        <Banner icon={TriangleAlert} color="danger" message={t('scans.review.otherPower')} />
+      )}
       <GapBanner draft={draft} picker={picker} />
       <ImageSection title={t('scans.images.notRead')} draft={draft} images={draft.unreadImages} />
       <TargetPeriodFields draft={draft} />
@@ -75,7 +78,7 @@ const OtherBoardBanner = observer(function OtherBoardBanner({ draft }: ScanDraft
       label={t('scans.review.confirmBoard', boards)}
       variant="secondary"
       isSmall
-      onPress={() => draft.updateChoices({ isBoardConfirmed: true })}
+      onPress={() => draft.updateChoices({ boardConfirmedBatchIds: draft.results.map(({ batchId }) => batchId) })}
     />
   );
   return <Banner icon={TriangleAlert} color="danger" message={t('scans.review.otherBoard', boards)} action={button} />;

@@ -77,7 +77,7 @@ export class ScanDraft {
 
   get review(): Review {
     const activeMemberIds = new Set(this.alliance.activeMembers.map(({ id }) => id));
-    return createReview(this.state.target.kind, this.mergedRows, this.state.choices, activeMemberIds);
+    return createReview(this.state.target, this.mergedRows, this.state.choices, activeMemberIds);
   }
 
   get isReading(): boolean {

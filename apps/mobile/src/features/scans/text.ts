@@ -129,6 +129,7 @@ export const scansText = {
     cropUnavailable: 'The picture isn’t available right now.',
     other: 'Other…',
     addNew: 'New member',
+    returningMember: 'Former member, returns with their history',
     addNewShort: 'New…',
     enterValue: 'Enter the number',
     skip: 'Skip',
@@ -144,6 +145,7 @@ export const scansText = {
     addAllMessage: 'They join as R1, spelled as read. A player who only changed name should be matched instead.',
     otherBoard: 'This looks like the {{seen}} board, not {{expected}}. Remove the wrong screenshots below.',
     confirmBoard: 'It’s {{expected}}',
+    otherPower: 'Total and hero power don’t mix. Save these screenshots as the power they show, or remove them below.',
     basis: 'Which power does the list show?',
     basisHint: 'The label on the screenshot wasn’t readable.',
     savesRoster: 'Replace the roster too',
@@ -154,6 +156,7 @@ export const scansText = {
     blockedByRows_other: 'Check {{count}} rows to confirm',
     blockers: {
       otherBoard: 'Check the board to confirm',
+      otherPower: 'Check the power to confirm',
       basis: 'Choose the power to confirm',
       empty: 'No rows to save',
     },

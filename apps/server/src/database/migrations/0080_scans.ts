@@ -11,6 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       started_at timestamptz not null,
       image bytea,
       result jsonb,
+      save_digest text,
       primary key (alliance_id, id)
     );
     create index on scan_batches (alliance_id, started_at);
