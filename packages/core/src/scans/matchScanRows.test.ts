@@ -63,3 +63,14 @@ test('accepts one member as the MVP of two categories', () => {
 
   expect(matchScanRows(rows, roster)).toMatchObject([{ confidence: 0.9 }, { confidence: 0.9 }]);
 });
+
+test.each([
+  ['Nightkestrul', true],
+  ['Nightowl', false],
+])('gives the unmatched name %s resemblesMember %s', (name, resemblesMember) => {
+  const members = [...roster.members, { id: 'kestrol', name: 'Nightkestrol', aliases: [] }];
+
+  expect(matchScanRows([createRow({ name })], { ...roster, members })).toMatchObject([
+    { memberId: null, resemblesMember },
+  ]);
+});

@@ -9,6 +9,7 @@ export const MatchedScanRowSchema = v.object({
   readingConfidence: ScanRowSchema.entries.confidence,
   memberId: v.nullable(v.string()),
   suggestedMemberIds: v.array(v.string()),
+  resemblesMember: v.boolean(),
   isOtherAlliance: v.boolean(),
 });
 export type MatchedScanRow = v.InferOutput<typeof MatchedScanRowSchema>;

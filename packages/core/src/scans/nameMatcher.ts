@@ -23,6 +23,8 @@ export interface NameMatch {
   readonly confidence: number;
   /** The members with the most similar names, most similar first. */
   readonly suggestedMemberIds: string[];
+  /** The reading could be a member's name, even when `memberId` is null. A suggestion needs less similarity. */
+  readonly resemblesMember: boolean;
   /** The row shows a tag that is not `allianceTag`. Such a row is never matched. */
   readonly isOtherAlliance: boolean;
 }
@@ -126,17 +128,31 @@ export function createNameMatcher({ allianceTag, members, corrections }: ScanRos
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(({ memberId }) => memberId);
 
+    const resemblesMember = candidates.some(({ isPlausible, isSimilar }) => isPlausible || isSimilar);
+
     const scannedTag = tag ?? taggedNames[0]?.tag ?? null;
     const tagDistance =
       allianceTag === null || scannedTag === null
         ? 0
         : getEditDistance(getFoldedKey(allianceTag), getFoldedKey(scannedTag));
     if (tagDistance > 1) {
-      return { memberId: null, confidence: MATCH_CONFIDENCES.unmatched, suggestedMemberIds, isOtherAlliance: true };
+      return {
+        memberId: null,
+        confidence: MATCH_CONFIDENCES.unmatched,
+        suggestedMemberIds,
+        resemblesMember,
+        isOtherAlliance: true,
+      };
     }
     const { memberId, confidence } = selectMember(candidates);
     // One different character is either an OCR error or an alliance with a similar tag.
     const maxConfidence = tagDistance === 0 ? 1 : MATCH_CONFIDENCES.uncertain;
-    return { memberId, confidence: Math.min(confidence, maxConfidence), suggestedMemberIds, isOtherAlliance: false };
+    return {
+      memberId,
+      confidence: Math.min(confidence, maxConfidence),
+      suggestedMemberIds,
+      resemblesMember,
+      isOtherAlliance: false,
+    };
   };
 }

@@ -90,7 +90,7 @@ test('fills the roster in list order around the roles that the officer set', () 
 test.each([
   [{ readingConfidence: 0.6 }, 1],
   [{ readingConfidence: 0.59 }, 0],
-  [{ suggestedMemberIds: ['member0', 'member1'] }, 0],
+  [{ resemblesMember: true }, 0],
 ])('lists the unmatched row %o as addable %i times', (row, expectedCount) => {
   expect(listAddableRows(reviewRows([{ ...row, confidence: 0.3 }], {}, 'members'))).toHaveLength(expectedCount);
 });

@@ -183,7 +183,7 @@ export function listSuggestedMemberIds(review: Review, { reading, basis }: Revie
 /** Returns the unmatched rows that were read clearly and resemble no member, so they can be added as they were read. */
 export function listAddableRows(review: Review): { reading: MergedRow; name: string; value: number }[] {
   return review.rows.flatMap(({ reading, problem }) => {
-    if (reading.readingConfidence < CONFIDENCE_THRESHOLD || reading.suggestedMemberIds.length > 0) return [];
+    if (reading.readingConfidence < CONFIDENCE_THRESHOLD || reading.resemblesMember) return [];
     const name = v.safeParse(MemberNameSchema, reading.name);
     const { value } = reading;
     return problem === 'unmatched' && name.success && value !== null ? { reading, name: name.output, value } : [];

@@ -20,6 +20,12 @@ export function createScanRow(fields: Partial<ScanRow>): ScanRow {
 
 /** Returns the result of one image. A row is matched when it has a `memberId`. */
 export function createScanResult(batchId: string, rows: readonly Partial<MatchedScanRow>[]): ScanResult {
-  const unmatchedFields = { readingConfidence: 0.99, memberId: null, suggestedMemberIds: [], isOtherAlliance: false };
+  const unmatchedFields = {
+    readingConfidence: 0.99,
+    memberId: null,
+    suggestedMemberIds: [],
+    resemblesMember: false,
+    isOtherAlliance: false,
+  };
   return { batchId, rows: rows.map((row) => ({ ...unmatchedFields, ...createScanRow(row) })), outcome: null };
 }
